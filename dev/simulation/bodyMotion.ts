@@ -68,12 +68,14 @@ export function simulateBodyMotion(route: PlanPoint[], options: BodyOptions): Bo
   const states = [state];
 
   for (const stopM of stopsM) {
+    const departureM = state.distanceM;
     let speedMps = 0;
     while (state.distanceM < stopM) {
       const brakingSpeedMps = Math.sqrt(2 * ACCELERATION_MPS2 * (stopM - state.distanceM));
       speedMps = Math.min(options.speedMps, speedMps + ACCELERATION_MPS2 * STEP_S, brakingSpeedMps);
       const distanceM = Math.min(stopM, state.distanceM + speedMps * STEP_S);
-      const headingRad = getHeadingBetween(distanceM - 0.1, distanceM);
+      // Looking back past a pivot would snap the heading back to the previous side.
+      const headingRad = getHeadingBetween(Math.max(departureM, distanceM - 0.1), distanceM);
       state = { ...getPosition(distanceM), headingRad, distanceM };
       states.push(state);
     }
