@@ -1,0 +1,143 @@
+import { listTrackingDeductions, rateConfidence } from '@/measure/confidence';
+import type { PathSession } from '@/measure/track/pathPoint';
+import { createPathPoint } from '@/measure/track/pathPoint';
+import { advanceSession, createTrackedSession, startSession } from '@/measure/track/trackedSession';
+import type { Pose } from '@/types/arSession';
+import type { Confidence, ToolResult } from '@/types/measurement';
+import type { AccelerationReading } from '@/types/sensors';
+
+import type { Refusal } from '../refusal';
+import { isRefusal } from '../refusal';
+import { resetSession } from '../resetSession';
+import { appendToWindow } from '../timeSeries';
+import type { CompletedJump, JumpAttempt, JumpSample } from './jumpAttempt';
+import { advanceAttempt } from './jumpAttempt';
+import type { ReceivedAcceleration } from './jumpConfirmation';
+import { JUMP_REFUSALS } from './jumpRefusals';
+import { createJumpResult } from './jumpResult';
+import { findStillPosition } from './stance';
+
+const HISTORY_MS = 4000;
+const BASELINE_TIMEOUT_MS = 30_000;
+
+export type JumpPhase = 'unarmed' | 'baseline' | 'cued' | 'airborne' | 'done';
+
+/** `points` is empty until `result` is set. It then holds the jump, with y = 0 at standing height. */
+export interface JumpSession extends PathSession {
+  isArmed: boolean;
+  samples: JumpSample[];
+  accelerations: ReceivedAcceleration[];
+  /** Null until the baseline is taken. */
+  attempt: JumpAttempt | null;
+  refusal: Refusal | null;
+  result: ToolResult | null;
+}
+
+export interface JumpStatus extends Confidence {
+  phase: JumpPhase;
+  /** Why the last attempt gave no result. Arming clears it. */
+  refusal: Refusal | null;
+}
+
+function createUnarmedState(): Omit<JumpSession, keyof PathSession> {
+  return {
+    isArmed: false,
+    samples: [],
+    accelerations: [],
+    attempt: null,
+    refusal: null,
+    result: null,
+  };
+}
+
+export function createJumpSession(measurementId: string): JumpSession {
+  return { ...createTrackedSession(), ...createUnarmedState(), measurementId, points: [] };
+}
+
+export function disarmJump(session: JumpSession): void {
+  resetSession(session);
+  Object.assign(session, createUnarmedState());
+  session.points = [];
+}
+
+/** Valid in every phase. The baseline begins once tracking is normal. */
+export function armJump(session: JumpSession): void {
+  disarmJump(session);
+  session.isArmed = true;
+  const point = startSession(session);
+  if (point) session.samples.push({ ...point, trackingState: 'normal' });
+}
+
+function refuseJump(session: JumpSession, refusal: Refusal): void {
+  disarmJump(session);
+  session.refusal = refusal;
+}
+
+function finishJump(session: JumpSession, { flight, isConfirmed, profile }: CompletedJump): void {
+  for (const sample of profile) {
+    session.points.push({
+      ...createPathPoint(session, sample),
+      trackingState: sample.trackingState,
+    });
+  }
+  session.result = createJumpResult(session, flight, isConfirmed);
+  session.isArmed = false;
+  session.state = 'done';
+}
+
+function recordSample(session: JumpSession, sample: JumpSample): void {
+  appendToWindow(session.samples, sample, HISTORY_MS);
+  if (!session.attempt) {
+    const baseline = findStillPosition(session.samples);
+    if (baseline) session.attempt = { cueMs: sample.tMs, baseline, hasCrouched: false, top: null };
+    else if (session.elapsedMs > BASELINE_TIMEOUT_MS) refuseJump(session, JUMP_REFUSALS.notStill);
+    return;
+  }
+  const outcome = advanceAttempt(session.attempt, session.samples, session.accelerations);
+  if (!outcome) return;
+  if (isRefusal(outcome)) refuseJump(session, outcome);
+  else finishJump(session, outcome);
+}
+
+export function addJumpPose(session: JumpSession, pose: Pose): void {
+  const previousPose = session.pose;
+  const step = advanceSession(session, pose);
+  const isDropped = session.pose === previousPose;
+  if (!session.isArmed || isDropped) return;
+
+  if (session.state === 'paused' && !session.needsRealignment) {
+    refuseJump(session, JUMP_REFUSALS.interrupted);
+  } else if (step.type === 'record' && !step.isBridged) {
+    recordSample(session, { ...step.point, trackingState: pose.trackingState });
+  } else if (session.attempt) {
+    refuseJump(session, JUMP_REFUSALS.trackingLost);
+  } else {
+    // A hand often covers the camera on the way to the chest, so the baseline simply starts again.
+    armJump(session);
+  }
+}
+
+export function addJumpAcceleration(session: JumpSession, reading: AccelerationReading): void {
+  if (!session.isArmed || !session.pose || !Number.isFinite(reading.tMs + reading.magnitudeG))
+    return;
+  appendToWindow(session.accelerations, { ...reading, receivedMs: session.pose.tMs }, HISTORY_MS);
+}
+
+function getPhase({ result, isArmed, attempt }: JumpSession): JumpPhase {
+  if (result) return 'done';
+  if (!isArmed) return 'unarmed';
+  if (!attempt) return 'baseline';
+  return attempt.top ? 'airborne' : 'cued';
+}
+
+export function getJumpStatus(session: JumpSession): JumpStatus {
+  const { confidence, confidenceLevel, confidenceReasons } =
+    session.result ?? rateConfidence(listTrackingDeductions(session));
+  return {
+    phase: getPhase(session),
+    refusal: session.refusal,
+    confidence,
+    confidenceLevel,
+    confidenceReasons,
+  };
+}

@@ -1,0 +1,9 @@
+import type { TrackedSession } from '@/measure/track/trackedSession';
+import { createTrackedSession, getNormalPosition } from '@/measure/track/trackedSession';
+
+/** Clears the timing and the faults of an attempt. The track is kept, so the next can start at once. */
+export function resetSession(session: TrackedSession): void {
+  const { track, pose } = session;
+  Object.assign(session, createTrackedSession(), { track, pose });
+  if (getNormalPosition(session)) session.state = 'ready';
+}
