@@ -1,4 +1,5 @@
 import type { ConfidenceLevel, MeasurementKind } from '@/types/measurement';
+import type { UnitSystem } from '@/types/settings';
 
 export const APP_NAME = 'Paceout';
 export const NOTICE = 'Estimate for planning only — not a legal survey.';
@@ -17,4 +18,9 @@ export const CONFIDENCE_LABELS: Record<ConfidenceLevel, string> = {
   high: 'High',
   medium: 'Medium',
   low: 'Low',
+};
+
+export const HEEL_RISE_NOTES: Record<UnitSystem, string> = {
+  metric: 'Includes about 10 cm of heel rise, so a jump mat reads lower.',
+  imperial: 'Includes about 4 in (10 cm) of heel rise, so a jump mat reads lower.',
 };

@@ -65,6 +65,8 @@ export interface Slope {
 export interface WalkDetails {
   /** Null for a line, and for a loop that is still in progress. */
   closure: LoopClosure | null;
+  /** True when the user answered "I'm back at the start", which adds the gap to the drift. */
+  isGapSpread: boolean;
   /** The "Check my phone" correction at the time of the walk; 1 for none. */
   scaleFactor: number;
   adjustments: Adjustments;

@@ -47,6 +47,11 @@ export function getPointAtLength(
   );
 }
 
+export function getMidpoint(points: readonly PlanPoint[]): PlanPoint {
+  const lengthsM = getCumulativeLengths(points);
+  return getPointAtLength(points, lengthsM, lengthsM[lengthsM.length - 1] / 2);
+}
+
 /** Positive when `a`, `b`, `c` run clockwise seen from above. */
 export function getTriangleArea(a: PlanPoint, b: PlanPoint, c: PlanPoint): number {
   return getCrossProduct(subtractPoints(b, a), subtractPoints(c, a)) / 2;

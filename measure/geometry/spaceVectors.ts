@@ -1,6 +1,7 @@
 import type { Quaternion, Vector3 } from '@/types/geometry';
 
 export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
+export const IDENTITY_ROTATION: Quaternion = { ...ZERO_VECTOR, w: 1 };
 
 export function addVectors(a: Vector3, b: Vector3): Vector3 {
   return { x: a.x + b.x, y: a.y + b.y, z: a.z + b.z };

@@ -196,3 +196,7 @@ export function resumeSession(
 export function noteRelocalisation(session: TrackedSession): void {
   if (isSessionActive(session) && !session.hasRecoveryTimedOut) session.hasRelocalised = true;
 }
+
+export function cancelSession(session: TrackedSession): void {
+  if (isSessionActive(session)) session.state = 'cancelled';
+}

@@ -1,0 +1,73 @@
+import type { Deduction } from '@/measure/confidence';
+import { MAX_LOW_SCORE, rateConfidence } from '@/measure/confidence';
+import { analysePath } from '@/measure/outline/buildOutline';
+import type { PathPoint, ToolResult, WalkDetails } from '@/types/measurement';
+
+import type { LoopEnding } from './closeLoop';
+import { CLOSED_ANYWAY_DEDUCTION, spreadGap } from './closeLoop';
+import type { LiveSession } from './liveSession';
+import { listWalkDeductions } from './walkDeductions';
+import { computeWalkFigures, WALK_METHODS } from './walkFigures';
+
+const OFFSET_IGNORED_DEDUCTION: Deduction = {
+  reason: 'the edge offset is too large for this shape, so the path as walked is shown',
+  maxScore: MAX_LOW_SCORE,
+};
+
+export type WalkResult = ToolResult & { walk: WalkDetails };
+
+/** Everything about the result that is known in constant time: all but figures and closure. */
+export function createBaseResult(session: LiveSession): WalkResult {
+  return {
+    kind: session.mode,
+    durationS: session.elapsedMs / 1000,
+    method: WALK_METHODS[session.mode],
+    ...rateConfidence(listWalkDeductions(session)),
+    walk: {
+      closure: null,
+      isGapSpread: false,
+      scaleFactor: session.scaleFactor,
+      adjustments: {
+        hasStraightSides: false,
+        edgeOffsetM: session.mode === 'loop' ? session.edgeOffsetM : 0,
+        sideOffsets: [],
+        gapAnchorSeqs: [],
+        isScaleApplied: session.scaleFactor !== 1,
+      },
+      slope: null,
+      materials: { fence: null, fill: null, cover: null, edging: null },
+    },
+  };
+}
+
+export function applyLoopEnding(
+  result: WalkResult,
+  points: readonly PathPoint[],
+  ending: LoopEnding,
+  isGapSpread: boolean,
+): WalkResult {
+  const isClosedAnyway = !ending.isClosed && !isGapSpread;
+  const deductions = [...ending.deductions, ...(isClosedAnyway ? [CLOSED_ANYWAY_DEDUCTION] : [])];
+  const closure = isGapSpread ? spreadGap(points, ending.closure) : ending.closure;
+  return {
+    ...result,
+    ...rateConfidence(deductions, result),
+    closureGapM: ending.gapM,
+    walk: { ...result.walk, closure, isGapSpread },
+  };
+}
+
+export function applyFigures(result: WalkResult, points: readonly PathPoint[]): ToolResult {
+  const analysis = analysePath(points, result.walk.closure);
+  const hasStraightSides = points.some((point) => point.isCorner);
+  const adjustments = { ...result.walk.adjustments, hasStraightSides };
+  const figures = computeWalkFigures(analysis, { ...result.walk, adjustments });
+  if (figures) return { ...result, ...figures };
+
+  const walkWithoutOffset = { ...result.walk, adjustments: { ...adjustments, edgeOffsetM: 0 } };
+  return {
+    ...result,
+    ...computeWalkFigures(analysis, walkWithoutOffset),
+    ...rateConfidence([OFFSET_IGNORED_DEDUCTION], result),
+  };
+}
