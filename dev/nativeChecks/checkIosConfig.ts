@@ -16,6 +16,11 @@ const PLIST_ARRAYS = {
   UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
 };
 
+const PLIST_STRINGS = {
+  // An app built with Xcode 27 crashes at launch unless it adopts the scene lifecycle.
+  UISceneDelegateClassName: 'EXExpoAppSceneDelegate',
+};
+
 function checkUsageDescriptions(plist: string): string[] {
   const descriptions = findEntries(plist, /<key>(\w+UsageDescription)<\/key>\s*<string>([^<]+)/g);
   const defaultTextProblems = Object.entries(descriptions)
@@ -38,6 +43,7 @@ function checkArrays(plist: string): string[] {
 export function checkIosConfig(projectRoot: string): string[] {
   const plist = readText(projectRoot, 'ios/Paceout/Info.plist');
   const booleans = findEntries(plist, /<key>(\w+)<\/key>\s*<(true|false)\/>/g);
+  const strings = findEntries(plist, /<key>(\w+)<\/key>\s*<string>([^<]*)/g);
   const propertiesText = readText(projectRoot, 'ios/Podfile.properties.json');
   const properties = JSON.parse(propertiesText) as Record<string, string>;
 
@@ -45,6 +51,7 @@ export function checkIosConfig(projectRoot: string): string[] {
     ...checkUsageDescriptions(plist),
     ...checkArrays(plist),
     ...compareSettings('Info.plist', booleans, { RCTAsyncStorageExcludeFromBackup: 'false' }),
+    ...compareSettings('Info.plist', strings, PLIST_STRINGS),
     ...compareSettings('Podfile.properties.json', properties, {
       'expo.camera.barcode-scanner-enabled': 'false',
     }),
