@@ -2,7 +2,7 @@ import { getDistance } from '@/measure/geometry/planVectors';
 import type { PlaneReport } from '@/types/arTracker';
 import type { Vector3 } from '@/types/geometry';
 
-/** A phone at chest height is further than this above the floor, and closer than this to a table. */
+/** A phone at chest height is more than this above the floor, and less above a table. */
 export const MIN_FLOOR_DROP_M = 1;
 /** The camera looks ahead, so the detected floor often begins some way in front of the feet. */
 const MAX_EDGE_DISTANCE_M = 2.5;

@@ -1,7 +1,7 @@
 import type { TrackedSession } from '@/measure/track/trackedSession';
 import { createTrackedSession, getNormalPosition } from '@/measure/track/trackedSession';
 
-/** Clears the timing and the faults of an attempt. The track is kept, so the next can start at once. */
+/** Clears an attempt's timing and faults. The track is kept, so the next can start at once. */
 export function resetSession(session: TrackedSession): void {
   const { track, pose } = session;
   Object.assign(session, createTrackedSession(), { track, pose });

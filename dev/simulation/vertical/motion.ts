@@ -11,9 +11,8 @@ import { CHEST_HEIGHT_M } from '../walker';
 
 const READING_INTERVAL_MS = 10;
 const READING_NOISE_G = 0.02;
-/** The accelerometer's clock has its own origin, and its readings arrive ahead of the poses. */
+/** The accelerometer's clock has its own origin. */
 const READING_CLOCK_OFFSET_MS = 7_654_321;
-const POSE_LAG_MS = 100;
 
 export interface NoiseOptions {
   seed: number;
@@ -89,14 +88,10 @@ export function simulateVerticalMotion(
 
   return listPoseTimes(motion).map((tMs) => {
     const position = { x: 0, y: CHEST_HEIGHT_M + getValueAt(motion, tMs), z: 0 };
+    // Poses lag the accelerometer, so the readings that precede a pose cover the interval after it.
     const accelerations = Array.from(
       { length: POSE_INTERVAL_MS / READING_INTERVAL_MS },
-      (_, index) =>
-        createReading(
-          motion,
-          tMs + POSE_LAG_MS - POSE_INTERVAL_MS + index * READING_INTERVAL_MS,
-          random,
-        ),
+      (_, index) => createReading(motion, tMs + index * READING_INTERVAL_MS, random),
     );
     return { ...createPose(tMs, addNoise(position, random, noiseM)), accelerations };
   });

@@ -73,7 +73,7 @@ function createNextComparison(
   positions: readonly TimedPosition[],
   durationMs: number,
 ): Comparison {
-  // The lag is unknown, so the difference changes only when no recent AR height explains the reading.
+  // The lag is unknown, so the difference changes only if no recent AR height fits the reading.
   const { minY, maxY } = getHeightBounds(positions);
   const differenceM = clampValue(previous.differenceM, minY - altitudeM, maxY - altitudeM);
   const extentM = Math.max(previous.extentM, Math.abs(altitudeM));
@@ -141,7 +141,7 @@ export function correctGain({ comparisons }: Barometer, gain: Gain): Gain {
   if (!latest || getTotalTravel(latest.drift) === 0) return gain;
   const upM = gain.upM - latest.drift.upM;
   const downM = gain.downM - latest.drift.downM;
-  // Downward drift is either a false fall or a missed rise, as in a lift. It is a missed rise as far
+  // Downward drift is either a false fall or a missed rise, as in a lift. It is the latter as far
   // as the totals would otherwise be less than what the barometer itself has measured.
   const missedM = Math.max(0, latest.altitudeGain.upM - upM, latest.altitudeGain.downM - downM);
   return { upM: upM + missedM, downM: downM + missedM };

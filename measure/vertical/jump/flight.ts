@@ -10,9 +10,10 @@ export const GRAVITY_MPS2 = 9.81;
 export const MIN_AIRBORNE_HEIGHT_M = 0.12;
 /** Allows one dropped pose. */
 const MAX_STEP_MS = 260;
-/** Pose noise, and the phone's movement against the chest. */
-const SAGITTA_TOLERANCE_M = 0.018;
-const SAGITTA_TOLERANCE_FRACTION = 0.12;
+const NOISE_TOLERANCE_M = 0.018;
+/** The phone moves against the chest, by more in a higher jump. */
+const WOBBLE_FRACTION = 0.15;
+const MIN_KNEE_BEND_M = 0.04;
 
 export interface Flight {
   peakM: number;
@@ -27,14 +28,14 @@ export function getFallDurationMs(heightM: number): number {
 }
 
 /** Compares the height of the middle sample above the chord with what gravity alone would give. */
-function isFreeFall(arc: readonly TimedHeight[]): boolean {
+function isFreeFall(arc: readonly TimedHeight[], wobbleFraction: number): boolean {
   const first = arc[0];
   const middle = arc[Math.floor(arc.length / 2)];
   const last = arc[arc.length - 1];
   const sagittaM = middle.y - fitLine([first, last], middle.tMs).y;
   const expectedM =
     (GRAVITY_MPS2 / 2) * ((middle.tMs - first.tMs) / 1000) * ((last.tMs - middle.tMs) / 1000);
-  const toleranceM = SAGITTA_TOLERANCE_M + SAGITTA_TOLERANCE_FRACTION * expectedM;
+  const toleranceM = NOISE_TOLERANCE_M + wobbleFraction * expectedM;
   return Math.abs(sagittaM - expectedM) <= toleranceM;
 }
 
@@ -57,7 +58,7 @@ function fitParabola(
   };
 }
 
-/** `samples` are heights above standing that run past the landing. `topMs` is the highest one's time. */
+/** `samples` are heights above standing. They peak at `topMs` and run past the landing. */
 export function fitFlight(samples: readonly TimedHeight[], topMs: number): Flight | Refusal {
   const topIndex = samples.findIndex(({ tMs }) => tMs === topMs);
   const landingY = Math.max(0, getHeightBounds(samples.slice(topIndex)).minY);
@@ -76,7 +77,9 @@ export function fitFlight(samples: readonly TimedHeight[], topMs: number): Fligh
   const topThree = samples.slice(topIndex - 1, topIndex + 2);
   const topTwo = topThree[0].y > topThree[2].y ? topThree.slice(0, 2) : topThree.slice(1);
   const isLow = airborne.length < 3;
-  if (!isFreeFall(isLow ? topThree : airborne)) return JUMP_REFUSALS.notFreeFall;
+  // Without a knee bend, the arc may be a flick of the hand, so it must be exact.
+  const wobbleFraction = getHeightBounds(samples).minY < -MIN_KNEE_BEND_M ? WOBBLE_FRACTION : 0;
+  if (!isFreeFall(isLow ? topThree : airborne, wobbleFraction)) return JUMP_REFUSALS.notFreeFall;
   return {
     ...fitParabola(isLow ? topTwo : airborne, topMs),
     hasReturned: landingY <= MIN_AIRBORNE_HEIGHT_M,

@@ -20,6 +20,8 @@ const MAX_TRAVEL_M = 1;
 const MIN_CROUCH_DEPTH_M = 0.12;
 /** Covers the countermovement. */
 const PROFILE_LEAD_MS = 1600;
+/** A 1.3 m jump reaches its peak in 500 ms. */
+const MAX_ASCENT_MS = 1000;
 const LANDING_DURATION_MS = 200;
 const CONFIRMATION_TIMEOUT_MS = 600;
 
@@ -44,6 +46,13 @@ export interface CompletedJump {
   profile: JumpSample[];
 }
 
+/** Returns null until `samples` end with a still baseline. */
+export function startAttempt(samples: readonly JumpSample[]): JumpAttempt | null {
+  const baseline = findStillPosition(samples);
+  if (!baseline) return null;
+  return { cueMs: samples[samples.length - 1].tMs, baseline, hasCrouched: false, top: null };
+}
+
 function updateStance(attempt: JumpAttempt, samples: readonly JumpSample[]): Refusal | null {
   const isCrouched = ({ y }: Vector3): boolean => attempt.baseline.y - y > MIN_CROUCH_DEPTH_M;
   attempt.hasCrouched ||= isCrouched(samples[samples.length - 1]);
@@ -62,6 +71,8 @@ function completeJump(
   accelerations: readonly ReceivedAcceleration[],
 ): CompletedJump | Refusal | null {
   const nowMs = samples[samples.length - 1].tMs;
+  const lastGrounded = samples.findLast(({ y }) => y - baseline.y <= MIN_AIRBORNE_HEIGHT_M);
+  if (!lastGrounded || top.tMs - lastGrounded.tMs > MAX_ASCENT_MS) return JUMP_REFUSALS.notFreeFall;
   const sinceLandingMs = nowMs - top.tMs - getFallDurationMs(top.y);
   if (sinceLandingMs < LANDING_DURATION_MS) return null;
 

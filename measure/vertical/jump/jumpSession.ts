@@ -1,7 +1,12 @@
 import { listTrackingDeductions, rateConfidence } from '@/measure/confidence';
 import type { PathSession } from '@/measure/track/pathPoint';
 import { createPathPoint } from '@/measure/track/pathPoint';
-import { advanceSession, createTrackedSession, startSession } from '@/measure/track/trackedSession';
+import {
+  advanceSession,
+  createTrackedSession,
+  getNormalPosition,
+  startSession,
+} from '@/measure/track/trackedSession';
 import type { Pose } from '@/types/arSession';
 import type { Confidence, ToolResult } from '@/types/measurement';
 import type { AccelerationReading } from '@/types/sensors';
@@ -11,20 +16,21 @@ import { isRefusal } from '../refusal';
 import { resetSession } from '../resetSession';
 import { appendToWindow } from '../timeSeries';
 import type { CompletedJump, JumpAttempt, JumpSample } from './jumpAttempt';
-import { advanceAttempt } from './jumpAttempt';
+import { advanceAttempt, startAttempt } from './jumpAttempt';
 import type { ReceivedAcceleration } from './jumpConfirmation';
 import { JUMP_REFUSALS } from './jumpRefusals';
 import { createJumpResult } from './jumpResult';
-import { findStillPosition } from './stance';
 
 const HISTORY_MS = 4000;
-const BASELINE_TIMEOUT_MS = 30_000;
+const BASELINE_TIMEOUT_MS = 20_000;
 
 export type JumpPhase = 'unarmed' | 'baseline' | 'cued' | 'airborne' | 'done';
 
-/** `points` is empty until `result` is set. It then holds the jump, with y = 0 at standing height. */
+/** `points` is empty until `result` is set. It then holds the jump, with y = 0 standing. */
 export interface JumpSession extends PathSession {
   isArmed: boolean;
+  /** The time spent waiting for the baseline, restarts included. */
+  baselineWaitMs: number;
   samples: JumpSample[];
   accelerations: ReceivedAcceleration[];
   /** Null until the baseline is taken. */
@@ -42,6 +48,7 @@ export interface JumpStatus extends Confidence {
 function createUnarmedState(): Omit<JumpSession, keyof PathSession> {
   return {
     isArmed: false,
+    baselineWaitMs: 0,
     samples: [],
     accelerations: [],
     attempt: null,
@@ -60,12 +67,17 @@ export function disarmJump(session: JumpSession): void {
   session.points = [];
 }
 
+function startBaseline(session: JumpSession): void {
+  resetSession(session);
+  const point = startSession(session);
+  session.samples = point ? [{ ...point, trackingState: 'normal' }] : [];
+}
+
 /** Valid in every phase. The baseline begins once tracking is normal. */
 export function armJump(session: JumpSession): void {
   disarmJump(session);
   session.isArmed = true;
-  const point = startSession(session);
-  if (point) session.samples.push({ ...point, trackingState: 'normal' });
+  startBaseline(session);
 }
 
 function refuseJump(session: JumpSession, refusal: Refusal): void {
@@ -85,15 +97,17 @@ function finishJump(session: JumpSession, { flight, isConfirmed, profile }: Comp
   session.state = 'done';
 }
 
-function recordSample(session: JumpSession, sample: JumpSample): void {
-  appendToWindow(session.samples, sample, HISTORY_MS);
-  if (!session.attempt) {
-    const baseline = findStillPosition(session.samples);
-    if (baseline) session.attempt = { cueMs: sample.tMs, baseline, hasCrouched: false, top: null };
-    else if (session.elapsedMs > BASELINE_TIMEOUT_MS) refuseJump(session, JUMP_REFUSALS.notStill);
-    return;
-  }
-  const outcome = advanceAttempt(session.attempt, session.samples, session.accelerations);
+function updateBaseline(session: JumpSession, isTracked: boolean): void {
+  // A hand often covers the camera on the way to the chest, so that only restarts the baseline.
+  if (!isTracked || !getNormalPosition(session)) startBaseline(session);
+  session.attempt = startAttempt(session.samples);
+  if (session.baselineWaitMs > BASELINE_TIMEOUT_MS) refuseJump(session, JUMP_REFUSALS.notStill);
+}
+
+function updateAttempt(session: JumpSession, attempt: JumpAttempt, isTracked: boolean): void {
+  const outcome = isTracked
+    ? advanceAttempt(attempt, session.samples, session.accelerations)
+    : JUMP_REFUSALS.trackingLost;
   if (!outcome) return;
   if (isRefusal(outcome)) refuseJump(session, outcome);
   else finishJump(session, outcome);
@@ -105,15 +119,21 @@ export function addJumpPose(session: JumpSession, pose: Pose): void {
   const isDropped = session.pose === previousPose;
   if (!session.isArmed || isDropped) return;
 
+  const isTracked = step.type === 'record' && !step.isBridged;
+  if (isTracked) {
+    appendToWindow(
+      session.samples,
+      { ...step.point, trackingState: pose.trackingState },
+      HISTORY_MS,
+    );
+  }
   if (session.state === 'paused' && !session.needsRealignment) {
     refuseJump(session, JUMP_REFUSALS.interrupted);
-  } else if (step.type === 'record' && !step.isBridged) {
-    recordSample(session, { ...step.point, trackingState: pose.trackingState });
   } else if (session.attempt) {
-    refuseJump(session, JUMP_REFUSALS.trackingLost);
+    updateAttempt(session, session.attempt, isTracked);
   } else {
-    // A hand often covers the camera on the way to the chest, so the baseline simply starts again.
-    armJump(session);
+    session.baselineWaitMs += pose.tMs - (previousPose ?? pose).tMs;
+    updateBaseline(session, isTracked);
   }
 }
 

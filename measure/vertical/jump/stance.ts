@@ -9,8 +9,9 @@ const STILL_DURATION_MS = 1000;
 /** Breathing and postural sway stay within these. */
 const MAX_STILL_RANGE_M = 0.035;
 const MAX_STILL_SWAY_M = 0.1;
-const MIN_DISCONTINUITY_M = 0.06;
-const MAX_RESTING_STEP_M = 0.015;
+const MIN_DISCONTINUITY_M = 0.05;
+const MAX_RESTING_RANGE_M = 0.02;
+const RESTING_COUNT = 3;
 
 /** The position over the last second of `samples`, or null if the phone moved in it. */
 export function findStillPosition(samples: readonly TimedPosition[]): Vector3 | null {
@@ -25,15 +26,15 @@ export function findStillPosition(samples: readonly TimedPosition[]): Vector3 | 
 }
 
 /**
- * True if `samples` end with a change of height between two steps at rest. That is a pose jump too
- * small for the track to reject, and it would shift the baseline.
+ * True if `samples` end with a one-step change between two resting heights. That is a pose jump
+ * too small for the track to reject, and it would shift the baseline.
  */
 export function endsWithDiscontinuity(samples: readonly TimedHeight[]): boolean {
-  if (samples.length < 4) return false;
-  const [first, second, third, fourth] = samples.slice(-4);
+  const before = samples.slice(-2 * RESTING_COUNT, -RESTING_COUNT);
+  const after = samples.slice(-RESTING_COUNT);
   return (
-    Math.abs(second.y - first.y) <= MAX_RESTING_STEP_M &&
-    Math.abs(third.y - second.y) >= MIN_DISCONTINUITY_M &&
-    Math.abs(fourth.y - third.y) <= MAX_RESTING_STEP_M
+    before.length === RESTING_COUNT &&
+    Math.max(getHeightRange(before), getHeightRange(after)) <= MAX_RESTING_RANGE_M &&
+    Math.abs(getMedianHeight(after) - getMedianHeight(before)) >= MIN_DISCONTINUITY_M
   );
 }

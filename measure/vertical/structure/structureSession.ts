@@ -6,6 +6,7 @@ import {
   advanceSession,
   createTrackedSession,
   getNormalPosition,
+  hasReachedTimeLimit,
   noteRelocalisation,
   RECOVERY_TIMEOUT_MS,
   resumeSession,
@@ -65,7 +66,13 @@ function hasLostBase(session: StructureSession): boolean {
   const lastSightingMs = session.sightings.at(-1)?.tMs ?? session.resumeMs;
   const untrackedMs = (session.pose?.tMs ?? lastSightingMs) - lastSightingMs;
   const isLongPause = session.state === 'paused' && untrackedMs > RECOVERY_TIMEOUT_MS;
-  return session.needsRealignment || session.hasRecoveryTimedOut || isLongPause;
+  return (
+    isLongPause ||
+    session.needsRealignment ||
+    session.hasRecoveryTimedOut ||
+    session.track.runaway.isActive ||
+    hasReachedTimeLimit(session)
+  );
 }
 
 export function addStructurePose(session: StructureSession, pose: Pose): void {
@@ -85,6 +92,7 @@ export function addStructurePose(session: StructureSession, pose: Pose): void {
   if (step.isBridged) session.sightings = [];
   const sighting = createSighting(step.point, pose.orientation, session.base);
   if (Number.isFinite(sighting.heightM)) appendToWindow(session.sightings, sighting, AIM_WINDOW_MS);
+  else session.sightings = [];
 }
 
 /** Returns null when the base is marked. A refusal keeps any earlier base. */
