@@ -9,6 +9,7 @@ import type { LoopClosure, PathPoint } from '@/types/measurement';
 
 import type { AnalysedSide, PathAnalysis } from './pathAnalysis';
 import { rotateRing, sliceRing, wrapIndex } from './ring';
+import { fitSide } from './sidePoints';
 import { findLineSides, findLoopSides } from './sides/markedSides';
 import type { Joint, SideSpan } from './sides/sideSpan';
 import { measureRelief, smoothHeights } from './slope';
@@ -38,15 +39,14 @@ function describeSides(
     const halfLengthM = lengthsM[lengthsM.length - 1] / 2;
     const middleIndex = lengthsM.findIndex((lengthM) => lengthM > halfLengthM);
     const bridgedRuns = listWalkedRuns(sidePoints, walkedPoints).filter((run) => run.isBridged);
+    const sidePath = { shape, walkedPoints, start: start.position, end: end.position };
     return {
+      ...sidePath,
       anchorSeq: sidePoints[Math.max(1, middleIndex)].seq,
       startSeq: sidePoints[0].seq,
       endSeq: sidePoints[sidePoints.length - 1].seq,
-      shape,
       isBridged: getSum(bridgedRuns.map((run) => getPolylineLength(run.points))) > halfLengthM,
-      walkedPoints,
-      start: start.position,
-      end: end.position,
+      fittedPoints: fitSide(sidePath),
       relief: measureRelief(walkedPoints, sideHeightsM, points.length - start.index),
     };
   });

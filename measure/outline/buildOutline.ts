@@ -9,7 +9,7 @@ import type { Outline, Side } from '@/types/outline';
 import { offsetSides } from './offset/offsetSides';
 import type { PathAnalysis } from './pathAnalysis';
 import { getSideOffset, isSideGap } from './sideAdjustments';
-import { fitSide, traceSide } from './sidePoints';
+import { cleanWalkedSide } from './sidePoints';
 import { measureSlope } from './slope';
 
 export { analysePath } from './analysePath';
@@ -29,11 +29,14 @@ function buildShape(
   if (offsetsM.some((offsetM) => offsetM !== 0)) {
     // A path that crosses itself has no consistent inside to offset towards.
     if (walkedArea?.crossesItself) return null;
-    const sidePoints = offsetSides(sides.map(hasStraightSides ? fitSide : traceSide), offsetsM);
+    const edges = sides.map((side) =>
+      hasStraightSides ? side.fittedPoints : cleanWalkedSide(side),
+    );
+    const sidePoints = offsetSides(edges, offsetsM);
     return sidePoints && { sidePoints, areaM2: Math.abs(getSignedArea(sidePoints.flat())) };
   }
   if (hasStraightSides) {
-    const sidePoints = sides.map(fitSide);
+    const sidePoints = sides.map((side) => side.fittedPoints);
     return { sidePoints, areaM2: walkedArea && measureEnclosedArea(sidePoints.flat()).areaM2 };
   }
   return { sidePoints: sides.map((side) => side.walkedPoints), areaM2: walkedArea?.areaM2 ?? null };

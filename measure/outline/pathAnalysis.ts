@@ -18,6 +18,8 @@ export interface AnalysedSide extends Pick<Side, 'anchorSeq' | 'shape' | 'isBrid
   /** The fitted or marked corners. */
   start: PlanPoint;
   end: PlanPoint;
+  /** The side under "Straight sides". */
+  fittedPoints: PlanPoint[];
   relief: SideRelief;
 }
 

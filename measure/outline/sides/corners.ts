@@ -1,21 +1,27 @@
-import { getDistance, getDistanceToSegment, getDotProduct } from '@/measure/geometry/planVectors';
+import { getDistanceToSegment, getDotProduct, rotatePoint } from '@/measure/geometry/planVectors';
 import type { PlanPoint } from '@/types/geometry';
 
 import type { HeadingSample } from './follower';
 import type { Line } from './lines';
 import { fitLine, getDistanceAlongLine, intersectLines } from './lines';
 import type { Section } from './sections';
-import { getSectionLength } from './sections';
+import { fitSectionLine, getSectionLength, isSharpTurn, MIN_SHARP_TURN_RAD } from './sections';
 import { getStraightTolerance } from './straightness';
 
 /** The number of samples at the end of a curve that give its tangent. */
-const TANGENT_SAMPLES = 4;
+const TANGENT_SAMPLES = 6;
 /** The phone swings this far wide of a corner, in addition to the wander. */
 const SWING_TOLERANCE_M = 0.2;
-const MAX_CORNER_CUT_M = 1.5;
-/** A wider turn between two straights belongs to the shape, not to the way of walking. */
+// A wider turn belongs to the shape, not to the way of walking.
 const MAX_TURNING_RADIUS_M = 1.2;
-const MIN_ROUNDING_CUT_M = 0.3;
+const MAX_TURNING_RADIUS_AT_CURVE_M = 0.5;
+// The tangent length is how far before a corner the turn begins. Limiting it to a fraction of the
+// side keeps a wavy edge from becoming a zigzag.
+const MAX_TANGENT_FRACTION = 0.2;
+const MIN_TANGENT_LIMIT_M = 1.2;
+// The cut is the distance from a corner to the path.
+const MIN_CUT_LIMIT_M = 0.1;
+const MAX_CUT_M = 1.5;
 
 /** The path around the meeting of two sections, and the lines on which it arrives and leaves. */
 export interface Turn {
@@ -32,36 +38,62 @@ function countEndSamples({ shape, samples }: Section): number {
 }
 
 function passesWithin(samples: readonly PlanPoint[], point: PlanPoint, radiusM: number): boolean {
-  return samples.some((sample) => getDistance(sample, point) <= radiusM);
+  return samples.some(
+    (sample, index) =>
+      index > 0 && getDistanceToSegment(point, samples[index - 1], sample) <= radiusM,
+  );
+}
+
+/** Turns the tangent of an arc into its chord to the point abreast of `target`. */
+function convertToChord(tangent: Line, curvature: number, target: PlanPoint | null): Line {
+  if (!target) return tangent;
+  const turnRad = (curvature * getDistanceAlongLine(tangent, target)) / 2;
+  return { ...tangent, direction: rotatePoint(tangent.direction, turnRad) };
+}
+
+/** How far inside the corner a walker may pass who rounds it. */
+function getMaxCut(turnRad: number, before: Section, after: Section): number {
+  const isAtCurve = before.shape === 'curved' || after.shape === 'curved';
+  const radiusM = isAtCurve ? MAX_TURNING_RADIUS_AT_CURVE_M : MAX_TURNING_RADIUS_M;
+  const shorterM = Math.min(getSectionLength(before), getSectionLength(after));
+  const tangentM = Math.min(
+    radiusM * Math.tan(turnRad / 2),
+    Math.max(MIN_TANGENT_LIMIT_M, MAX_TANGENT_FRACTION * shorterM),
+  );
+  const wanderM = isAtCurve ? MIN_CUT_LIMIT_M : getStraightTolerance(shorterM);
+  return Math.max(wanderM, Math.min(tangentM * Math.tan(turnRad / 4), MAX_CUT_M));
+}
+
+function isCornerSupported(turn: Turn, before: Section, after: Section): boolean {
+  const { incoming, outgoing, samples, corner } = turn;
+  if (!corner) return false;
+  const turnRad = Math.acos(getDotProduct(incoming.direction, outgoing.direction));
+  // A tight bend within a curve, such as the tip of an oval, is no corner.
+  const isDistinct =
+    (before.shape === 'straight' && after.shape === 'straight') ||
+    (turnRad > MIN_SHARP_TURN_RAD && isSharpTurn(before, after));
+  const longerM = Math.max(getSectionLength(before), getSectionLength(after));
+  const toleranceM = getStraightTolerance(longerM) + SWING_TOLERANCE_M;
+  return (
+    isDistinct &&
+    getDistanceAlongLine(incoming, corner) > 0 &&
+    getDistanceAlongLine(outgoing, corner) < 0 &&
+    passesWithin(samples, corner, getMaxCut(turnRad, before, after)) &&
+    [before.samples[before.samples.length - 1], ...after.transition, after.samples[0]].every(
+      (sample) => passesWithin([incoming.origin, corner, outgoing.origin], sample, toleranceM),
+    )
+  );
 }
 
 export function fitTurn(before: Section, after: Section): Turn {
   const tail = before.samples.slice(-countEndSamples(before));
   const head = after.samples.slice(0, countEndSamples(after));
-  const incoming = fitLine(before.shape === 'straight' ? before.samples : tail);
-  const outgoing = fitLine(after.shape === 'straight' ? after.samples : head);
+  const exitTangent = before.shape === 'straight' ? fitSectionLine(before) : fitLine(tail);
+  const entryTangent = after.shape === 'straight' ? fitSectionLine(after) : fitLine(head);
+  const estimate = intersectLines(exitTangent, entryTangent);
+  const incoming = convertToChord(exitTangent, before.exit.curvature, estimate);
+  const outgoing = convertToChord(entryTangent, after.entry.curvature, estimate);
   const samples = tail.concat(after.transition, head);
-
-  const corner = intersectLines(incoming, outgoing);
-  const longerM = Math.max(getSectionLength(before), getSectionLength(after));
-  const toleranceM = getStraightTolerance(longerM) + SWING_TOLERANCE_M;
-  const isSupported =
-    corner !== null &&
-    getDistanceAlongLine(incoming, corner) > 0 &&
-    getDistanceAlongLine(outgoing, corner) < 0 &&
-    passesWithin(samples, corner, MAX_CORNER_CUT_M) &&
-    [tail[tail.length - 1], ...after.transition, head[0]].every(
-      (sample) =>
-        getDistanceToSegment(sample, incoming.origin, corner) <= toleranceM ||
-        getDistanceToSegment(sample, corner, outgoing.origin) <= toleranceM,
-    );
-  return { incoming, outgoing, samples, corner: isSupported ? corner : null };
-}
-
-/** True when the path cuts the corner by no more than a walker does who rounds it. */
-export function isRoundedCorner({ incoming, outgoing, samples, corner }: Turn): boolean {
-  if (!corner) return false;
-  const halfTurnCosine = Math.sqrt((1 + getDotProduct(incoming.direction, outgoing.direction)) / 2);
-  const cutM = MAX_TURNING_RADIUS_M * (1 / halfTurnCosine - 1);
-  return passesWithin(samples, corner, Math.max(cutM, MIN_ROUNDING_CUT_M));
+  const turn = { incoming, outgoing, samples, corner: intersectLines(incoming, outgoing) };
+  return isCornerSupported(turn, before, after) ? turn : { ...turn, corner: null };
 }

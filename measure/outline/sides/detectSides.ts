@@ -4,7 +4,7 @@ import type { PlanPoint } from '@/types/geometry';
 
 import { findMinIndex } from '../findMinIndex';
 import { getRingItem, rotateRing } from '../ring';
-import { removeStandingMotion, sampleHeadings } from './follower';
+import { sampleHeadings } from './follower';
 import { joinPathEnd, joinSections } from './joints';
 import { refineSections } from './refineSections';
 import type { Section } from './sections';
@@ -39,15 +39,18 @@ function createSingleSide(path: readonly PlanPoint[], endIndex: number): SideSpa
   const start = { index: 0, position: path[0] };
   const end = { index: endIndex, position: getRingItem(path, endIndex) };
   const chordM = getDistance(start.position, end.position);
-  const isDirect =
-    chordM > 0 &&
-    chordM >= MIN_STRAIGHT_CHORD_FRACTION * getPolylineLength(removeStandingMotion(path));
+  const isDirect = chordM > 0 && chordM >= MIN_STRAIGHT_CHORD_FRACTION * getPolylineLength(path);
   return { shape: isDirect ? 'straight' : 'curved', start, end };
+}
+
+function detectSections(path: readonly PlanPoint[], closureGapM: number | null): Section[] {
+  const samples = sampleHeadings(path, closureGapM);
+  return refineSections(findSections(samples, closureGapM !== null), closureGapM);
 }
 
 /** Requires at least two points. */
 export function detectOpenSides(path: readonly PlanPoint[]): SideSpan[] {
-  const sections = refineSections(findSections(sampleHeadings(path, false), false), null);
+  const sections = detectSections(path, null);
   if (sections.length === 0) return [createSingleSide(path, path.length - 1)];
 
   const sideStarts = sections.flatMap((section, index) => {
@@ -65,8 +68,7 @@ export function detectOpenSides(path: readonly PlanPoint[]): SideSpan[] {
 }
 
 export function detectClosedSides(ring: readonly PlanPoint[]): SideSpan[] {
-  const closureGapM = getDistance(ring[0], ring[ring.length - 1]);
-  const sections = refineSections(findSections(sampleHeadings(ring, true), true), closureGapM);
+  const sections = detectSections(ring, getDistance(ring[0], ring[ring.length - 1]));
   const hasJoint =
     sections.length > 1 ||
     sections.some((section) => section.shape === 'curved' && isSharpTurn(section, section));

@@ -13,9 +13,9 @@ import type { Turn } from './corners';
 import { fitTurn } from './corners';
 import type { HeadingSample } from './follower';
 import type { Line } from './lines';
-import { fitLine, getDistanceAlongLine, getDistanceToLine, projectOntoLine } from './lines';
+import { getDistanceAlongLine, getDistanceToLine, projectOntoLine } from './lines';
 import type { Section } from './sections';
-import { getSectionLength, isSharpTurn } from './sections';
+import { fitSectionLine, getSectionLength } from './sections';
 import type { Joint } from './sideSpan';
 import { getStraightTolerance } from './straightness';
 
@@ -42,8 +42,7 @@ function findTurnIndex(
 export function joinSections(path: readonly PlanPoint[], before: Section, after: Section): Joint[] {
   const turn = fitTurn(before, after);
   const { incoming, outgoing, corner } = turn;
-  const areBothStraight = before.shape === 'straight' && after.shape === 'straight';
-  if (corner && (areBothStraight || isSharpTurn(before, after))) {
+  if (corner) {
     // Dividing the path outside the corner gives each side half of the phone's swing.
     const outward = scalePoint(subtractPoints(incoming.direction, outgoing.direction), REACH_M);
     const target = addPoints(corner, outward);
@@ -53,7 +52,8 @@ export function joinSections(path: readonly PlanPoint[], before: Section, after:
 
   const exit = projectSample(incoming, before.samples[before.samples.length - 1]);
   const entry = projectSample(outgoing, after.samples[0]);
-  if (!areBothStraight) return [before.shape === 'straight' ? exit : entry];
+  if (before.shape === 'curved') return [entry];
+  if (after.shape === 'curved') return [exit];
 
   const isReversal =
     getDotProduct(incoming.direction, outgoing.direction) < 0 &&
@@ -68,7 +68,7 @@ export function joinPathEnd(path: readonly PlanPoint[], section: Section, index:
   const end = { index, position: path[index] };
   if (section.shape === 'curved') return [end];
 
-  const line = fitLine(section.samples);
+  const line = fitSectionLine(section);
   const sample = section.samples[index === 0 ? 0 : section.samples.length - 1];
   const getExtent = (point: PlanPoint): number => Math.abs(getDistanceAlongLine(line, point));
   const toleranceM = getStraightTolerance(getSectionLength(section)) + REACH_M;

@@ -5,13 +5,15 @@ import { SAMPLE_SPACING_M } from './follower';
 
 /** Above what a split can gain from 0.1 m of wander at a wavelength of 4 m. */
 const STRAIGHT_COST = 0.3;
-const ARC_COST = 0.5;
+const ARC_COST = 0.55;
 /** Per sample left out between two intervals, where the walker turns a corner. */
-const TRANSITION_COST = 0.025;
-const MAX_TRANSITION_SAMPLES = 6;
+const TRANSITION_COST = 0.015;
+const MAX_TRANSITION_SAMPLES = 4;
 const MIN_INTERVAL_SAMPLES = 3;
 /** The beam width. It makes the search linear in the number of samples. */
-const MAX_CANDIDATES = 8;
+const MAX_CANDIDATES = 6;
+/** Two intervals this many times longer than the distance between their starts are duplicates. */
+const DUPLICATE_LENGTH_RATIO = 5;
 
 export interface HeadingInterval {
   start: number;
@@ -77,6 +79,19 @@ function extendCandidate(candidate: Candidate, headingRad: number): void {
     candidate.entryCost + candidate.squaredDeviation + (isArc ? arcCost : STRAIGHT_COST);
 }
 
+/** Near-duplicates go first. They would crowd out a gentle corner before its evidence builds up. */
+function findEvictionIndex(candidates: readonly Candidate[]): number {
+  let worstIndex = 0;
+  for (let index = 1; index < candidates.length; index++) {
+    const { start, end, cost } = candidates[index];
+    const older = candidates[index - 1];
+    const isDuplicate = (start - older.start) * DUPLICATE_LENGTH_RATIO < end - start;
+    if (isDuplicate) return cost > older.cost ? index : index - 1;
+    if (cost > candidates[worstIndex].cost) worstIndex = index;
+  }
+  return worstIndex;
+}
+
 /** Divides unwrapped `headingsRad` into straights and arcs by penalised least squares. */
 export function partitionHeadings(headingsRad: readonly number[]): HeadingInterval[] {
   const partitions = new Array<Partition | null>(MIN_INTERVAL_SAMPLES).fill(null);
@@ -85,15 +100,13 @@ export function partitionHeadings(headingsRad: readonly number[]): HeadingInterv
     const newest = createCandidate(partitions, end - MIN_INTERVAL_SAMPLES);
     while (newest.end < end) extendCandidate(newest, headingsRad[newest.end]);
     let best = newest;
-    let worstIndex = 0;
-    for (let index = 0; index < candidates.length; index++) {
-      const candidate = candidates[index];
+    for (const candidate of candidates) {
       extendCandidate(candidate, headingsRad[end - 1]);
       if (candidate.cost < best.cost) best = candidate;
-      if (candidate.cost > candidates[worstIndex].cost) worstIndex = index;
     }
     partitions.push({ ...best });
-    candidates[candidates.length < MAX_CANDIDATES ? candidates.length : worstIndex] = newest;
+    if (candidates.length === MAX_CANDIDATES) candidates.splice(findEvictionIndex(candidates), 1);
+    candidates.push(newest);
   }
 
   const intervals: HeadingInterval[] = [];

@@ -1,7 +1,9 @@
-import { wrapAngle } from '@/measure/geometry/planVectors';
+import { rotatePoint, wrapAngle } from '@/measure/geometry/planVectors';
 
 import { getRingItem } from '../ring';
-import { fitTurn, isRoundedCorner } from './corners';
+import { fitTurn } from './corners';
+import { MAX_CLOSURE_DRIFT_M } from './follower';
+import { getDistanceToLine } from './lines';
 import type { Section } from './sections';
 import { concatSections, getSectionLength, isSharpTurn, mergeSections } from './sections';
 import { isStraight } from './straightness';
@@ -11,7 +13,7 @@ const MAX_WANDER_TURN_RAD = 0.6;
 const MAX_ROUNDED_CORNER_M = 4;
 /** A straight that runs into a curve must depart this far from that curve's continuation. */
 const MIN_SAGITTA_M = 0.5;
-const MAX_CLOSURE_TOLERANCE_M = 0.5;
+const MAX_SIDESTEP_M = 0.6;
 
 function getSection(
   sections: readonly Section[],
@@ -41,7 +43,13 @@ function areCollinear(before: Section, after: Section, closureGapM: number): boo
   const { samples } = concatSections(before, after);
   // The closure gap displaces the two halves of the side on which a loop began.
   const spansClosure = samples[0].index > samples[samples.length - 1].index;
-  return isStraight(samples, spansClosure ? Math.min(closureGapM / 2, MAX_CLOSURE_TOLERANCE_M) : 0);
+  const driftM = spansClosure && closureGapM <= MAX_CLOSURE_DRIFT_M ? closureGapM : 0;
+  const exitLine = {
+    origin: before.samples[before.samples.length - 1],
+    direction: rotatePoint({ x: 1, z: 0 }, before.exit.headingRad),
+  };
+  const sidestepM = getDistanceToLine(exitLine, after.samples[0]);
+  return sidestepM <= MAX_SIDESTEP_M + driftM && isStraight(samples, driftM / 2);
 }
 
 /** Turns each short arc that only rounds the corner of two straights into their transition. */
@@ -53,7 +61,7 @@ function removeRoundedCorners(sections: readonly Section[], isClosed: boolean): 
     const after = getSection(sections, index + 1, isClosed);
     if (before?.shape !== 'straight' || after?.shape !== 'straight') return;
     const transition = section.transition.concat(section.samples, after.transition);
-    if (!isRoundedCorner(fitTurn(before, { ...after, transition }))) return;
+    if (!fitTurn(before, { ...after, transition }).corner) return;
     refined[index] = null;
     refined[(index + 1) % sections.length] = { ...after, transition };
   });
@@ -70,8 +78,7 @@ function isPartOfCurve(section: Section, before?: Section, after?: Section): boo
 }
 
 function areOneCurve(before: Section, after: Section): boolean {
-  if (before.shape === 'straight' || after.shape === 'straight') return false;
-  return !isSharpTurn(before, after) || !fitTurn(before, after).corner;
+  return before.shape === 'curved' && after.shape === 'curved' && !fitTurn(before, after).corner;
 }
 
 /** Reduces `sections` to one for each side. `closureGapM` is null for an open path. */

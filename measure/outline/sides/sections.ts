@@ -5,10 +5,15 @@ import { findMinIndex } from '../findMinIndex';
 import { rotateRing } from '../ring';
 import type { HeadingSample } from './follower';
 import { SAMPLE_SPACING_M } from './follower';
+import type { Line } from './lines';
+import { fitLine } from './lines';
 import { partitionHeadings } from './partitionHeadings';
 
 const TURN_WINDOW_SAMPLES = 4;
-const MIN_SHARP_TURN_RAD = 0.6;
+// The ends of a straight section still hold some of the phone's swing.
+const MAX_TRIM_SAMPLES = 2;
+const MAX_TRIM_FRACTION = 0.15;
+export const MIN_SHARP_TURN_RAD = 0.6;
 
 export interface SectionEnd {
   headingRad: number;
@@ -64,6 +69,11 @@ export function findSections(pathSamples: readonly HeadingSample[], isClosed: bo
 
 export function getSectionLength(section: Section): number {
   return section.samples.length * SAMPLE_SPACING_M;
+}
+
+export function fitSectionLine({ samples }: Section): Line {
+  const trimCount = Math.min(MAX_TRIM_SAMPLES, Math.floor(samples.length * MAX_TRIM_FRACTION));
+  return fitLine(samples.slice(trimCount, samples.length - trimCount));
 }
 
 /** True when the path turns more between two sections than the curvature of either explains. */
