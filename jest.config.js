@@ -14,6 +14,7 @@ module.exports = {
     {
       displayName: 'unit',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       moduleNameMapper,
       transformIgnorePatterns,
       // Global lookups are slow inside Jest's sandbox, and the geometry calls Math in tight loops.

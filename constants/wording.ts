@@ -1,5 +1,4 @@
 import type { ConfidenceLevel, MeasurementKind } from '@/types/measurement';
-import type { UnitSystem } from '@/types/settings';
 
 export const APP_NAME = 'Paceout';
 export const NOTICE = 'Estimate for planning only — not a legal survey.';
@@ -20,7 +19,6 @@ export const CONFIDENCE_LABELS: Record<ConfidenceLevel, string> = {
   low: 'Low',
 };
 
-export const HEEL_RISE_NOTES: Record<UnitSystem, string> = {
-  metric: 'Includes about 10 cm of heel rise, so a jump mat reads lower.',
-  imperial: 'Includes about 4 in (10 cm) of heel rise, so a jump mat reads lower.',
-};
+export const SHARE_FAILED_MESSAGE = "Couldn't share that. Free some space and try again.";
+export const UNREADABLE_PATH_MESSAGE =
+  "The recorded path couldn't be read, so there is no sketch. The figures are unchanged.";

@@ -1,3 +1,6 @@
+import type { PathPoint, ToolResult } from '@/types/measurement';
+
+import { getDistance } from './geometry/planVectors';
 import { getMean } from './statistics';
 
 export const CALIBRATION_WALK_COUNT = 3;
@@ -7,6 +10,8 @@ const MIN_CORRECTABLE_ERROR = 0.01;
 const MAX_PLAUSIBLE_ERROR = 0.2;
 const MIN_SPREAD_LIMIT = 0.02;
 const MAX_SPREAD_LIMIT = 0.05;
+/** Excludes walks with a relocalisation or too much speed, each of which costs 15. */
+const MIN_TAPE_WALK_CONFIDENCE = 90;
 
 export interface Calibration {
   /** A fraction of the taped length; negative when the phone reads short. */
@@ -33,4 +38,13 @@ export function assessCalibration(tapedLengthM: number, walkedLengthsM: number[]
   const spread = Math.max(...errors) - Math.min(...errors);
   const verdict = getVerdict(errors, meanError, spread);
   return { meanError, spread, verdict, scaleFactor: 1 / (1 + meanError) };
+}
+
+/**
+ * The straight distance from end to end, so that sway and wander do not count as scale error.
+ * Null if tracking was too poor for the walk to say anything about the phone.
+ */
+export function getTapeReading(result: ToolResult, points: readonly PathPoint[]): number | null {
+  if (result.confidence < MIN_TAPE_WALK_CONFIDENCE) return null;
+  return getDistance(points[0], points[points.length - 1]);
 }

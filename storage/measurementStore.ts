@@ -45,6 +45,8 @@ export function createMeasurementStore(persistence: Persistence): StoreApi<Measu
   const listRepository = createListRepository(persistence);
   const draftRepository = createDraftRepository(persistence);
   const draftPoints = new Map<string, readonly PathPoint[]>();
+  /** Result, Materials and Share load the same path in turn. */
+  let lastLoadedPath: { id: string; points: readonly PathPoint[] } | undefined;
 
   return createStore<MeasurementState>((set, get) => {
     /** Writes whatever the state holds for `id` when the write runs, so a retry is never stale. */
@@ -104,8 +106,13 @@ export function createMeasurementStore(persistence: Persistence): StoreApi<Measu
         await persistence.enqueueTask(() => persistence.tryRead(loadRecords));
         set({ isLoaded: true });
       },
-      loadPoints: async (id) =>
-        draftPoints.get(id) ?? persistence.tryRead(() => readPath(persistence, id)),
+      async loadPoints(id) {
+        if (lastLoadedPath?.id === id) return lastLoadedPath.points;
+        const points =
+          draftPoints.get(id) ?? (await persistence.tryRead(() => readPath(persistence, id)));
+        if (points) lastLoadedPath = { id, points };
+        return points;
+      },
       storeCheckpoint: persistMeasurement,
       addDraft(measurement, points) {
         draftPoints.set(measurement.id, points);

@@ -28,17 +28,17 @@ export interface Sensors {
   addPressureListener(listener: (reading: PressureReading) => void): Subscription;
 }
 
-export interface TextFile {
+export interface SharedFile {
   fileName: string;
   mimeType: string;
   content: string;
+  /** The encoding of `content`. The default is `utf8`. */
+  encoding?: 'utf8' | 'base64';
 }
 
 export interface Sharing {
   shareText(text: string): Promise<void>;
-  /** `uri` is a PNG captured by react-native-view-shot. */
-  shareImage(uri: string, fileName: string): Promise<void>;
-  shareFile(file: TextFile): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
 }
 
 export type HapticCue = 'tap' | 'success' | 'warning';
@@ -47,7 +47,7 @@ export interface Services {
   ar: ArSession;
   ArCameraView: ComponentType<ViewProps>;
   /** True on Android, where Google requires a disclosure. */
-  usesArCore: boolean;
+  usesArCore(): boolean;
   cameraPermission: CameraPermission;
   sensors: Sensors;
   sharing: Sharing;

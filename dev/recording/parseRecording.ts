@@ -1,8 +1,8 @@
+import type { TrackingState } from '@/types/arSession';
 import { parse as parseCsv } from 'papaparse';
 
 import type { Sample } from '@/dev/simulation/poses';
 import { createPose } from '@/dev/simulation/poses';
-import type { TrackingState } from '@/types/arSession';
 
 const REQUIRED_COLUMNS = ['tMs', 'x', 'y', 'z', 'trackingState'];
 const TRACKING_STATES: TrackingState[] = ['normal', 'limited', 'notAvailable'];

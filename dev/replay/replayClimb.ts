@@ -1,4 +1,3 @@
-import type { Sample } from '@/dev/simulation/poses';
 import { getClimbResult } from '@/measure/vertical/climb/climbResult';
 import type { ClimbSession } from '@/measure/vertical/climb/climbSession';
 import {
@@ -11,6 +10,8 @@ import {
 import type { Refusal } from '@/measure/vertical/refusal';
 import { TRACKING_NOT_READY } from '@/measure/vertical/refusal';
 import type { ToolResult } from '@/types/measurement';
+
+import type { Sample } from '@/dev/simulation/poses';
 
 /** Acts as a user who starts when ready and resumes at once. */
 export function addClimbSample(session: ClimbSession, sample: Sample): void {

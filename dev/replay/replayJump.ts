@@ -1,4 +1,3 @@
-import type { Sample } from '@/dev/simulation/poses';
 import { JUMP_REFUSALS } from '@/measure/vertical/jump/jumpRefusals';
 import type { JumpSession } from '@/measure/vertical/jump/jumpSession';
 import {
@@ -9,6 +8,8 @@ import {
 } from '@/measure/vertical/jump/jumpSession';
 import type { Refusal } from '@/measure/vertical/refusal';
 import type { ToolResult } from '@/types/measurement';
+
+import type { Sample } from '@/dev/simulation/poses';
 
 export function addJumpSample(session: JumpSession, sample: Sample): void {
   for (const reading of sample.accelerations ?? []) addJumpAcceleration(session, reading);

@@ -197,6 +197,9 @@ export function noteRelocalisation(session: TrackedSession): void {
   if (isSessionActive(session) && !session.hasRecoveryTimedOut) session.hasRelocalised = true;
 }
 
-export function cancelSession(session: TrackedSession): void {
-  if (isSessionActive(session)) session.state = 'cancelled';
+/** Returns false if the session was not in progress, as on a second tap. */
+export function endSession(session: TrackedSession, finalState: 'done' | 'cancelled'): boolean {
+  if (!isSessionActive(session)) return false;
+  session.state = finalState;
+  return true;
 }

@@ -8,6 +8,7 @@ export interface TrackingStatus {
   state: SessionState;
   /** Null while tracking is normal. */
   issue: TrackingIssue | null;
+  hasStarted: boolean;
   canResume: boolean;
   needsRealignment: boolean;
   hasRecoveryTimedOut: boolean;
@@ -33,6 +34,7 @@ export function getTrackingStatus(session: TrackedSession): TrackingStatus {
   return {
     state: session.state,
     issue: getTrackingIssue(session),
+    hasStarted: session.state !== 'idle' && session.state !== 'ready',
     canResume: canResumeSession(session),
     needsRealignment: session.needsRealignment,
     hasRecoveryTimedOut: session.hasRecoveryTimedOut,

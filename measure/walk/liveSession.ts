@@ -44,6 +44,7 @@ export interface LiveSession extends PathSession, WalkOptions {
   lastKeptPosition: PlanPoint | null;
   loopProgress: LoopProgress;
   pausedStretches: PausedStretch[];
+  cornerSeqs: number[];
   lastTooFastMs: number | null;
   wasRealigned: boolean;
 }
@@ -58,6 +59,7 @@ export function createLiveSession(measurementId: string): LiveSession {
     lastKeptPosition: null,
     loopProgress: createLoopProgress(),
     pausedStretches: [],
+    cornerSeqs: [],
     lastTooFastMs: null,
     wasRealigned: false,
   };
@@ -90,6 +92,7 @@ export function truncatePath(session: LiveSession, pointCount: number): void {
   session.points.length = pointCount;
   session.lastKeptPosition = session.points[pointCount - 1];
   session.pausedStretches = session.pausedStretches.filter(({ seq }) => seq < pointCount);
+  session.cornerSeqs = session.cornerSeqs.filter((seq) => seq < pointCount);
   updateRunningTotals(session);
 }
 

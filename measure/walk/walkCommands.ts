@@ -59,7 +59,9 @@ export function undoLastStretch(session: LiveSession): void {
   pauseSession(session);
 }
 
-export function markCorner({ state, points }: LiveSession): void {
-  if (state !== 'walking') return;
-  points[points.length - 1] = { ...points[points.length - 1], isCorner: true };
+export function markCorner({ state, points, cornerSeqs }: LiveSession): void {
+  const pathEnd = points.at(-1);
+  if (state !== 'walking' || !pathEnd || pathEnd.isCorner) return;
+  points[pathEnd.seq] = { ...pathEnd, isCorner: true };
+  cornerSeqs.push(pathEnd.seq);
 }

@@ -41,3 +41,10 @@ export function computeWalkFigures(analysis: PathAnalysis, walk: WalkDetails): W
     walk: { ...walk, slope: outline.slope },
   };
 }
+
+/** Tells the user why `computeWalkFigures` returned null. */
+export function explainOffsetRefusal({ walkedArea }: PathAnalysis): string {
+  return walkedArea?.crossesItself
+    ? 'This path crosses itself, so it has no one inside for an edge offset. Re-walk it without crossing.'
+    : 'That edge offset leaves nothing of this shape, or splits it in two. Use a smaller distance.';
+}

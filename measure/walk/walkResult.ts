@@ -1,8 +1,8 @@
 import type { Deduction } from '@/measure/confidence';
 import { MAX_LOW_SCORE, rateConfidence } from '@/measure/confidence';
-import { analysePath } from '@/measure/outline/buildOutline';
 import type { PathPoint, ToolResult, WalkDetails } from '@/types/measurement';
 
+import { getPathAnalysis } from './analysisCache';
 import type { LoopEnding } from './closeLoop';
 import { CLOSED_ANYWAY_DEDUCTION, spreadGap } from './closeLoop';
 import type { LiveSession } from './liveSession';
@@ -10,7 +10,7 @@ import { listWalkDeductions } from './walkDeductions';
 import { computeWalkFigures, WALK_METHODS } from './walkFigures';
 
 const OFFSET_IGNORED_DEDUCTION: Deduction = {
-  reason: 'the edge offset is too large for this shape, so the path as walked is shown',
+  reason: 'the edge offset does not fit this shape, so it is not applied',
   maxScore: MAX_LOW_SCORE,
 };
 
@@ -28,7 +28,7 @@ export function createBaseResult(session: LiveSession): WalkResult {
       isGapSpread: false,
       scaleFactor: session.scaleFactor,
       adjustments: {
-        hasStraightSides: false,
+        hasStraightSides: session.cornerSeqs.length > 0,
         edgeOffsetM: session.mode === 'loop' ? session.edgeOffsetM : 0,
         sideOffsets: [],
         gapAnchorSeqs: [],
@@ -58,16 +58,14 @@ export function applyLoopEnding(
 }
 
 export function applyFigures(result: WalkResult, points: readonly PathPoint[]): ToolResult {
-  const analysis = analysePath(points, result.walk.closure);
-  const hasStraightSides = points.some((point) => point.isCorner);
-  const adjustments = { ...result.walk.adjustments, hasStraightSides };
-  const figures = computeWalkFigures(analysis, { ...result.walk, adjustments });
+  const analysis = getPathAnalysis(points, result.walk.closure);
+  const figures = computeWalkFigures(analysis, result.walk);
   if (figures) return { ...result, ...figures };
 
-  const walkWithoutOffset = { ...result.walk, adjustments: { ...adjustments, edgeOffsetM: 0 } };
+  const adjustments = { ...result.walk.adjustments, edgeOffsetM: 0 };
   return {
     ...result,
-    ...computeWalkFigures(analysis, walkWithoutOffset),
+    ...computeWalkFigures(analysis, { ...result.walk, adjustments }),
     ...rateConfidence([OFFSET_IGNORED_DEDUCTION], result),
   };
 }

@@ -18,6 +18,7 @@ const TOO_FAST_WARNING_MS = 1500;
 export interface WalkStatus extends Confidence {
   runningLengthM: number;
   pointCount: number;
+  cornerCount: number;
   elapsedS: number;
   distanceToStartM: number;
   distanceToPathEndM: number | null;
@@ -46,6 +47,7 @@ export function getWalkStatus(session: LiveSession): WalkStatus {
     ...rateConfidence(listWalkDeductions(session)),
     runningLengthM,
     pointCount: points.length,
+    cornerCount: session.cornerSeqs.length,
     elapsedS: Math.floor(session.elapsedMs / 1000),
     distanceToStartM,
     distanceToPathEndM: getDistanceToPathEnd(session),

@@ -1,6 +1,7 @@
 import { CONFIDENCE_LABELS } from '@/constants/wording';
 import type { Confidence, Measurement, MeasurementKind } from '@/types/measurement';
 import type { Side } from '@/types/outline';
+import { LENGTH_UNITS } from '@/utils/units/conversions';
 import type { Formatter } from '@/utils/units/formatter';
 
 export interface FigureText {
@@ -40,6 +41,18 @@ export function describeMainFigure(measurement: Measurement, formatter: Formatte
   };
 }
 
+/** For a list card: the main value, then the most useful other one if there is any. */
+export function summariseFigures(
+  measurement: Measurement,
+  formatter: Formatter,
+): [string, string?] {
+  const { kind, areaM2 } = measurement;
+  const valueM = getMainValue(measurement);
+  const mainValue = formatter.formatLength(valueM);
+  if (kind === 'jumpHeight') return [mainValue, formatter.formatShortLength(valueM)];
+  return areaM2 === null ? [mainValue] : [mainValue, formatter.formatArea(areaM2)];
+}
+
 export function describeOtherFigures(measurement: Measurement, formatter: Formatter): FigureText[] {
   const { areaM2, walk, sighting } = measurement;
   const lengths: [label: string, lengthM?: number | null][] = [
@@ -66,4 +79,13 @@ export function describeConfidence({
 
 export function describeSide(side: Side, formatLength: (lengthM: number) => string): string {
   return `${side.isGap ? 'gap ' : ''}${formatLength(side.lengthM)}`;
+}
+
+export function describeEdgeOffset(offsetM: number, formatter: Formatter): string {
+  if (offsetM === 0) return 'Phone over the edge';
+  const distance = formatter.formatPlainQuantity(
+    Math.abs(offsetM),
+    LENGTH_UNITS[formatter.unitSystem],
+  );
+  return `Phone ${distance} ${offsetM > 0 ? 'outside' : 'inside'}`;
 }

@@ -3,7 +3,7 @@ import { unparse } from 'papaparse';
 import { APP_NAME } from '@/constants/wording';
 import type { Measurement } from '@/types/measurement';
 import type { Outline } from '@/types/outline';
-import type { TextFile } from '@/types/services';
+import type { SharedFile } from '@/types/services';
 
 import { createFileName } from './fileName';
 import { convertToFilePoint, roundForFile } from './planCoordinates';
@@ -16,7 +16,7 @@ const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
 type Row = Record<string, string | number | null | undefined>;
 
 /** The first row must have every column. */
-function createCsvFile(fileName: string, rows: Row[]): TextFile {
+function createCsvFile(fileName: string, rows: Row[]): SharedFile {
   const fields = Object.keys(rows[0] ?? {});
   const data = rows.map((row) =>
     fields.map((field) => {
@@ -48,7 +48,7 @@ function getProvenanceColumns(measurement: Measurement): Row {
   };
 }
 
-export function createListCsv(measurements: readonly Measurement[]): TextFile {
+export function createListCsv(measurements: readonly Measurement[]): SharedFile {
   const rows = measurements.map((measurement) => ({
     name: measurement.name,
     kind: measurement.kind,
@@ -66,7 +66,7 @@ export function createListCsv(measurements: readonly Measurement[]): TextFile {
 }
 
 /** One table: a `measurement` row, then its `side` rows, then each side's `point` rows. */
-export function createOutlineCsv(measurement: Measurement, { sides }: Outline): TextFile {
+export function createOutlineCsv(measurement: Measurement, { sides }: Outline): SharedFile {
   const measurementRow = {
     record: 'measurement',
     name: measurement.name,

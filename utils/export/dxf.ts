@@ -5,7 +5,7 @@ import { continuesPreviousSide } from '@/measure/quantities';
 import type { PlanPoint } from '@/types/geometry';
 import type { Measurement } from '@/types/measurement';
 import type { Outline, Side } from '@/types/outline';
-import type { TextFile } from '@/types/services';
+import type { SharedFile } from '@/types/services';
 import { describeSide } from '@/utils/describe/figures';
 import { createReport } from '@/utils/describe/report';
 import type { Formatter } from '@/utils/units/formatter';
@@ -89,7 +89,7 @@ function addLabels(dxf: DxfWriter, measurement: Measurement, { sides }: Outline)
   });
 }
 
-export function createOutlineDxf(measurement: Measurement, outline: Outline): TextFile {
+export function createOutlineDxf(measurement: Measurement, outline: Outline): SharedFile {
   const dxf = new DxfWriter();
   dxf.setUnits(Units.Meters);
   for (const [layerName, color] of Object.entries(LAYER_COLORS)) dxf.addLayer(layerName, color);

@@ -1,0 +1,11 @@
+import type { IconName } from '@/types/icon';
+import type { MeasurementKind } from '@/types/measurement';
+
+export const KIND_ICONS: Record<MeasurementKind, IconName> = {
+  line: 'vector-line',
+  loop: 'vector-polygon',
+  structureHeight: 'pine-tree',
+  heightAboveGround: 'arrow-expand-vertical',
+  jumpHeight: 'human-handsup',
+  climbGain: 'stairs-up',
+};

@@ -1,0 +1,59 @@
+#page {
+  display: flex;
+  flex-wrap: wrap;
+  width: 100%;
+  overflow-y: auto;
+  background: #111;
+  color-scheme: dark;
+}
+
+#phone {
+  display: flex;
+  width: 390px;
+  height: 100vh;
+  background: #222;
+}
+
+@media (max-width: 700px) {
+  #phone {
+    width: 100%;
+  }
+}
+
+#panel {
+  flex: 1 1 260px;
+  max-width: 520px;
+  padding: 8px 24px;
+  color: #eee;
+  font:
+    14px/1.4 system-ui,
+    sans-serif;
+}
+
+#panel fieldset {
+  min-width: 0;
+  margin: 12px 0;
+  border: 1px solid #555;
+  border-radius: 8px;
+}
+
+#panel label {
+  display: flex;
+  justify-content: space-between;
+  gap: 12px;
+  margin: 6px 0;
+}
+
+#panel select,
+#panel input {
+  min-width: 0;
+}
+
+#panel button {
+  margin: 3px;
+  padding: 6px 10px;
+}
+
+#panel pre {
+  white-space: pre-wrap;
+}
