@@ -1,7 +1,6 @@
 import { measureEnclosedArea } from '@/measure/geometry/enclosedArea';
 import { getDistance } from '@/measure/geometry/planVectors';
-import { getCumulativeLengths, getPolylineLength } from '@/measure/geometry/polyline';
-import { getSum } from '@/measure/statistics';
+import { getCumulativeLengths } from '@/measure/geometry/polyline';
 import { selectLap } from '@/measure/walk/selectLap';
 import { smoothPath } from '@/measure/walk/smoothing';
 import type { PlanPoint } from '@/types/geometry';
@@ -13,7 +12,7 @@ import { fitSide } from './sidePoints';
 import { findLineSides, findLoopSides } from './sides/markedSides';
 import type { Joint, SideSpan } from './sides/sideSpan';
 import { measureRelief, smoothHeights } from './slope';
-import { listWalkedRuns } from './walkedRuns';
+import { getBridgedLength, listWalkedRuns } from './walkedRuns';
 
 /** Further than the phone moves in a turn on the spot. */
 const DEPARTURE_M = 0.75;
@@ -38,16 +37,15 @@ function describeSides(
     const lengthsM = getCumulativeLengths(walkedPoints);
     const halfLengthM = lengthsM[lengthsM.length - 1] / 2;
     const middleIndex = lengthsM.findIndex((lengthM) => lengthM > halfLengthM);
-    const bridgedRuns = listWalkedRuns(sidePoints, walkedPoints).filter((run) => run.isBridged);
     const sidePath = { shape, walkedPoints, start: start.position, end: end.position };
     return {
       ...sidePath,
       anchorSeq: sidePoints[Math.max(1, middleIndex)].seq,
       startSeq: sidePoints[0].seq,
       endSeq: sidePoints[sidePoints.length - 1].seq,
-      isBridged: getSum(bridgedRuns.map((run) => getPolylineLength(run.points))) > halfLengthM,
+      isBridged: getBridgedLength(sidePoints, lengthsM) > halfLengthM,
       fittedPoints: fitSide(sidePath),
-      relief: measureRelief(walkedPoints, sideHeightsM, points.length - start.index),
+      relief: measureRelief(lengthsM, sideHeightsM, points.length - start.index),
     };
   });
 }

@@ -27,8 +27,6 @@ function buildShape(
   offsetsM: readonly number[],
 ): Shape | null {
   if (offsetsM.some((offsetM) => offsetM !== 0)) {
-    // A path that crosses itself has no consistent inside to offset towards.
-    if (walkedArea?.crossesItself) return null;
     const edges = sides.map((side) =>
       hasStraightSides ? side.fittedPoints : cleanWalkedSide(side),
     );
@@ -42,7 +40,7 @@ function buildShape(
   return { sidePoints: sides.map((side) => side.walkedPoints), areaM2: walkedArea?.areaM2 ?? null };
 }
 
-/** Null when the offset leaves no single shape: it swallows or splits it, or the loop crosses itself. */
+/** Null when an offset swallows or splits the shape, or is set on a loop that crosses itself. */
 export function buildOutline(
   analysis: PathAnalysis,
   adjustments: Adjustments,

@@ -1,4 +1,3 @@
-import { getDistance } from '@/measure/geometry/planVectors';
 import { getCumulativeLengths } from '@/measure/geometry/polyline';
 import { getSum } from '@/measure/statistics';
 import type { PlanPoint } from '@/types/geometry';
@@ -38,7 +37,7 @@ function averageInBins(points: readonly PathPoint[], distancesM: readonly number
   return bins;
 }
 
-/** Interpolates between bin averages, and extrapolates at the ends so that a ramp keeps its rise. */
+/** Interpolates between bin averages, and extrapolates at the ends to keep a ramp's full rise. */
 export function smoothHeights(points: readonly PathPoint[], path: readonly PlanPoint[]): number[] {
   const distancesM = getCumulativeLengths(path);
   const bins = averageInBins(points, distancesM);
@@ -59,19 +58,18 @@ export function smoothHeights(points: readonly PathPoint[], path: readonly PlanP
  * of a loop is the tracker's drift.
  */
 export function measureRelief(
-  path: readonly PlanPoint[],
+  distancesM: readonly number[],
   heightsM: readonly number[],
   closingIndex: number,
 ): SideRelief {
-  let levelM = 0;
+  const levelM = distancesM[distancesM.length - 1];
   let groundM = 0;
   let minHeightM = heightsM[0];
   let maxHeightM = heightsM[0];
-  for (let index = 1; index < path.length; index++) {
+  for (let index = 1; index < distancesM.length; index++) {
     const heightM = heightsM[index];
-    const runM = getDistance(path[index - 1], path[index]);
+    const runM = distancesM[index] - distancesM[index - 1];
     const riseM = index === closingIndex ? 0 : heightM - heightsM[index - 1];
-    levelM += runM;
     groundM += Math.sqrt(runM * runM + riseM * riseM);
     if (heightM < minHeightM) minHeightM = heightM;
     if (heightM > maxHeightM) maxHeightM = heightM;

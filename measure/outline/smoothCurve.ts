@@ -29,25 +29,32 @@ function resampleEvenly(points: readonly PlanPoint[]): PlanPoint[] {
   return samples.concat(points[points.length - 1]);
 }
 
-function applyMovingAverage(points: readonly PlanPoint[]): PlanPoint[] {
-  return points.map((_, index) => {
-    const radius = Math.min(WINDOW_RADIUS, index, points.length - 1 - index);
-    let x = 0;
-    let z = 0;
-    for (let other = index - radius; other <= index + radius; other++) {
-      x += points[other].x;
-      z += points[other].z;
-    }
-    return { x: x / (2 * radius + 1), z: z / (2 * radius + 1) };
+function applyMovingAverage(values: readonly number[]): number[] {
+  const prefixSums = [0];
+  for (let index = 0; index < values.length; index++)
+    prefixSums.push(prefixSums[index] + values[index]);
+  return values.map((_, index) => {
+    const radius = Math.min(WINDOW_RADIUS, index, values.length - 1 - index);
+    return (prefixSums[index + radius + 1] - prefixSums[index - radius]) / (2 * radius + 1);
   });
 }
 
 /** Tukey's twicing: adding back the smoothed residual undoes the shrinking of a bend. */
+function smoothValues(values: readonly number[]): number[] {
+  const once = applyMovingAverage(values);
+  return applyMovingAverage(once).map((twice, index) => 2 * once[index] - twice);
+}
+
 function smoothStretch(points: PlanPoint[]): PlanPoint[] {
   if (points.length < 3) return points;
-  const once = applyMovingAverage(resampleEvenly(points));
-  const twice = applyMovingAverage(once);
-  return once.map(({ x, z }, index) => ({ x: 2 * x - twice[index].x, z: 2 * z - twice[index].z }));
+  const samples = resampleEvenly(points);
+  const zValues = smoothValues(samples.map(({ z }) => z));
+  const smoothed = smoothValues(samples.map(({ x }) => x)).map((x, index) => ({
+    x,
+    z: zValues[index],
+  }));
+  // The prefix sums round, and neighbouring sides must share their ends exactly.
+  return [points[0]].concat(smoothed.slice(1, -1), points[points.length - 1]);
 }
 
 /** Removes the sway of each stride. The ends do not move. */

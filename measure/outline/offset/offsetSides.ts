@@ -1,3 +1,4 @@
+import { measureEnclosedArea } from '@/measure/geometry/enclosedArea';
 import { getPolylineLength, getSignedArea, simplifyPolyline } from '@/measure/geometry/polyline';
 import type { PlanPoint } from '@/types/geometry';
 
@@ -22,9 +23,14 @@ export function offsetSides(
     MAX_SIMPLIFY_TOLERANCE_M,
   );
   const simplifiedSides = sides.map((points) => simplifyPolyline(points, toleranceM));
-  const isClockwise = getSignedArea(simplifiedSides.flat()) > 0;
+  const sourceRing = simplifiedSides.flat();
+  // A loop that crosses itself has no consistent inside to move towards.
+  if (measureEnclosedArea(sourceRing).crossesItself) return null;
+
+  const isClockwise = getSignedArea(sourceRing) > 0;
   const shiftsM = offsetsM.map((offsetM) => (isClockwise ? offsetM : -offsetM));
   const rawRing = shiftEdges(simplifiedSides, shiftsM);
+  if (!rawRing) return null;
   const ring = resolveRing(rawRing, isClockwise);
   return ring && divideRing(ring, rawRing, sides.length);
 }

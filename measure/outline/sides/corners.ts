@@ -8,8 +8,10 @@ import type { Section } from './sections';
 import { fitSectionLine, getSectionLength, isSharpTurn, MIN_SHARP_TURN_RAD } from './sections';
 import { getStraightTolerance } from './straightness';
 
-/** The number of samples at the end of a curve that give its tangent. */
-const TANGENT_SAMPLES = 6;
+/** The samples at the end of a section that give a curve's tangent and may hold the corner. */
+const MAX_END_SAMPLES = { straight: 50, curved: 6 };
+/** In rad/m. A tighter curve turns too far within those samples to give a tangent. */
+const MAX_TANGENT_CURVATURE = 1;
 /** The phone swings this far wide of a corner, in addition to the wander. */
 const SWING_TOLERANCE_M = 0.2;
 // A wider turn belongs to the shape, not to the way of walking.
@@ -33,8 +35,7 @@ export interface Turn {
 }
 
 function countEndSamples({ shape, samples }: Section): number {
-  const halfCount = Math.ceil(samples.length / 2);
-  return shape === 'straight' ? halfCount : Math.min(halfCount, TANGENT_SAMPLES);
+  return Math.min(Math.ceil(samples.length / 2), MAX_END_SAMPLES[shape]);
 }
 
 function passesWithin(samples: readonly PlanPoint[], point: PlanPoint, radiusM: number): boolean {
@@ -71,7 +72,9 @@ function isCornerSupported(turn: Turn, before: Section, after: Section): boolean
   // A tight bend within a curve, such as the tip of an oval, is no corner.
   const isDistinct =
     (before.shape === 'straight' && after.shape === 'straight') ||
-    (turnRad > MIN_SHARP_TURN_RAD && isSharpTurn(before, after));
+    (turnRad > MIN_SHARP_TURN_RAD &&
+      isSharpTurn(before, after) &&
+      [before.exit, after.entry].every((end) => Math.abs(end.curvature) < MAX_TANGENT_CURVATURE));
   const longerM = Math.max(getSectionLength(before), getSectionLength(after));
   const toleranceM = getStraightTolerance(longerM) + SWING_TOLERANCE_M;
   return (

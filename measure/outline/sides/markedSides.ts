@@ -5,6 +5,7 @@ import type { PlanPoint } from '@/types/geometry';
 import { sliceRing } from '../ring';
 import { detectClosedSides, detectOpenSides } from './detectSides';
 import type { Joint, SideSpan } from './sideSpan';
+import { snapMarks } from './snapMarks';
 
 /** More than the phone moves in a quarter turn on the spot, and less than a narrow gate. */
 const SAME_CORNER_RADIUS_M = 0.6;
@@ -59,9 +60,10 @@ function removeDetour(spans: SideSpan[]): SideSpan[] {
 
 /** Joins `marks` straight, and detects the sides before the first and after the last. */
 export function findLineSides(path: readonly PlanPoint[], marks: readonly Joint[]): SideSpan[] {
-  const corners = removeRepeatedMarks(path, marks);
-  if (corners.length === 0) return detectOpenSides(path);
+  const detectedSpans = detectOpenSides(path);
+  if (marks.length === 0) return detectedSpans;
 
+  const corners = removeRepeatedMarks(path, snapMarks(marks, detectedSpans, false));
   const start = { index: 0, position: path[0] };
   const end = { index: path.length - 1, position: path[path.length - 1] };
   const lastIndex = corners.length - 1;
@@ -89,9 +91,10 @@ function detectClosingSides(ring: readonly PlanPoint[], from: Joint, to: Joint):
 
 /** Joins `marks` straight, and detects the sides of the rest of the loop. */
 export function findLoopSides(ring: readonly PlanPoint[], marks: readonly Joint[]): SideSpan[] {
-  let corners = removeRepeatedMarks(ring, marks);
-  if (corners.length === 0) return detectClosedSides(ring);
+  const detectedSpans = detectClosedSides(ring);
+  if (marks.length === 0) return detectedSpans;
 
+  let corners = removeRepeatedMarks(ring, snapMarks(marks, detectedSpans, true));
   const addLap = (joint: Joint): Joint => ({ ...joint, index: joint.index + ring.length });
   const getWalkedLength = (from: Joint, to: Joint): number =>
     getPolylineLength(sliceRing(ring, from.index, to.index));

@@ -9,6 +9,8 @@ const ARC_COST = 0.55;
 /** Per sample left out between two intervals, where the walker turns a corner. */
 const TRANSITION_COST = 0.015;
 const MAX_TRANSITION_SAMPLES = 4;
+/** The two ends of an opened loop share one transition. */
+const MAX_END_SAMPLES = MAX_TRANSITION_SAMPLES / 2;
 const MIN_INTERVAL_SAMPLES = 3;
 /** The beam width. It makes the search linear in the number of samples. */
 const MAX_CANDIDATES = 6;
@@ -24,66 +26,83 @@ export interface HeadingInterval {
   curvature: number;
 }
 
-/** A partition of the samples before `end`, as a linked list from its last interval. */
-interface Partition extends HeadingInterval {
-  cost: number;
+/** Element `i` of each array is the sum over the samples before `i`. */
+interface PrefixSums {
+  headings: number[];
+  squares: number[];
+  /** Heading times sample index. */
+  moments: number[];
+}
+
+/** An interval, linked to the cheapest partition of the samples before it. */
+interface IntervalNode {
+  start: number;
   previous: Partition | null;
+  /** Includes the cost of `previous`. */
+  cost: number;
+  /** The change of heading per sample. */
+  slope: number;
 }
 
-/** A partition whose last interval is still growing. */
-interface Candidate extends Partition {
-  entryCost: number;
-  squaredDeviation: number;
-  /** The co-moment of heading and sample index. */
-  trend: number;
+interface Partition extends IntervalNode {
+  end: number;
 }
 
-/** An empty interval at `start`, after the cheapest partition and transition that lead there. */
-function createCandidate(partitions: readonly (Partition | null)[], start: number): Candidate {
+/** An interval that is still growing. */
+interface Candidate extends IntervalNode {
+  /** The cost of the samples before `start`, less their sum of squares. */
+  baseCost: number;
+}
+
+function computePrefixSums(headingsRad: readonly number[]): PrefixSums {
+  const [headings, squares, moments] = [[0], [0], [0]];
+  headingsRad.forEach((headingRad, index) => {
+    headings.push(headings[index] + headingRad);
+    squares.push(squares[index] + headingRad * headingRad);
+    moments.push(moments[index] + headingRad * index);
+  });
+  return { headings, squares, moments };
+}
+
+/** Fits the cheaper of a straight and an arc to the samples from `candidate.start` to `end`. */
+function fitCandidate(candidate: Candidate, sums: PrefixSums, end: number): void {
+  const { start } = candidate;
+  const { headings, squares, moments } = sums;
+  const count = end - start;
+  const sum = headings[end] - headings[start];
+  const trend = moments[end] - moments[start] - (sum * (start + end - 1)) / 2;
+  const slope = (12 * trend) / (count * (count * count - 1));
+  const arcCost = ARC_COST - slope * trend;
+  const isArc = arcCost < STRAIGHT_COST;
+  candidate.slope = isArc ? slope : 0;
+  candidate.cost =
+    candidate.baseCost + squares[end] - (sum * sum) / count + (isArc ? arcCost : STRAIGHT_COST);
+}
+
+/** The cheapest partition and transition that lead to the sample `start`. */
+function findEntry(
+  partitions: readonly Partition[],
+  start: number,
+  maxTransitionSamples: number,
+): { previous: Partition | null; cost: number } {
   let previous: Partition | null = null;
-  let entryCost = start <= MAX_TRANSITION_SAMPLES ? start * TRANSITION_COST : Infinity;
-  for (let end = Math.max(0, start - MAX_TRANSITION_SAMPLES); end <= start; end++) {
-    const cost = (partitions[end]?.cost ?? Infinity) + (start - end) * TRANSITION_COST;
-    if (cost < entryCost) {
-      entryCost = cost;
-      previous = partitions[end];
+  let cost = start <= MAX_END_SAMPLES ? start * TRANSITION_COST : Infinity;
+  for (let end = start; end >= MIN_INTERVAL_SAMPLES && end >= start - maxTransitionSamples; end--) {
+    const partition = partitions[end - MIN_INTERVAL_SAMPLES];
+    const totalCost = partition.cost + (start - end) * TRANSITION_COST;
+    if (totalCost < cost) {
+      cost = totalCost;
+      previous = partition;
     }
   }
-  return {
-    start,
-    end: start,
-    meanHeadingRad: 0,
-    curvature: 0,
-    cost: entryCost,
-    previous,
-    entryCost,
-    squaredDeviation: 0,
-    trend: 0,
-  };
-}
-
-/** Adds one sample by Welford's update, and refits the cheaper of a straight and an arc. */
-function extendCandidate(candidate: Candidate, headingRad: number): void {
-  const count = ++candidate.end - candidate.start;
-  const deviation = headingRad - candidate.meanHeadingRad;
-  candidate.meanHeadingRad += deviation / count;
-  candidate.squaredDeviation += deviation * (headingRad - candidate.meanHeadingRad);
-  candidate.trend += (deviation * (count - 1)) / 2;
-  if (count < MIN_INTERVAL_SAMPLES) return;
-
-  const slope = (12 * candidate.trend) / (count * (count * count - 1));
-  const arcCost = ARC_COST - slope * candidate.trend;
-  const isArc = arcCost < STRAIGHT_COST;
-  candidate.curvature = isArc ? slope / SAMPLE_SPACING_M : 0;
-  candidate.cost =
-    candidate.entryCost + candidate.squaredDeviation + (isArc ? arcCost : STRAIGHT_COST);
+  return { previous, cost };
 }
 
 /** Near-duplicates go first. They would crowd out a gentle corner before its evidence builds up. */
-function findEvictionIndex(candidates: readonly Candidate[]): number {
+function findEvictionIndex(candidates: readonly Candidate[], end: number): number {
   let worstIndex = 0;
   for (let index = 1; index < candidates.length; index++) {
-    const { start, end, cost } = candidates[index];
+    const { start, cost } = candidates[index];
     const older = candidates[index - 1];
     const isDuplicate = (start - older.start) * DUPLICATE_LENGTH_RATIO < end - start;
     if (isDuplicate) return cost > older.cost ? index : index - 1;
@@ -94,23 +113,37 @@ function findEvictionIndex(candidates: readonly Candidate[]): number {
 
 /** Divides unwrapped `headingsRad` into straights and arcs by penalised least squares. */
 export function partitionHeadings(headingsRad: readonly number[]): HeadingInterval[] {
-  const partitions = new Array<Partition | null>(MIN_INTERVAL_SAMPLES).fill(null);
+  const sums = computePrefixSums(headingsRad);
+  const partitions: Partition[] = [];
   const candidates: Candidate[] = [];
   for (let end = MIN_INTERVAL_SAMPLES; end <= headingsRad.length; end++) {
-    const newest = createCandidate(partitions, end - MIN_INTERVAL_SAMPLES);
-    while (newest.end < end) extendCandidate(newest, headingsRad[newest.end]);
-    let best = newest;
-    for (const candidate of candidates) {
-      extendCandidate(candidate, headingsRad[end - 1]);
+    const start = end - MIN_INTERVAL_SAMPLES;
+    const { previous, cost } = findEntry(partitions, start, MAX_TRANSITION_SAMPLES);
+    if (candidates.length === MAX_CANDIDATES)
+      candidates.splice(findEvictionIndex(candidates, end), 1);
+    candidates.push({ start, previous, baseCost: cost - sums.squares[start], cost, slope: 0 });
+
+    let best = candidates[0];
+    for (let index = 0; index < candidates.length; index++) {
+      const candidate = candidates[index];
+      fitCandidate(candidate, sums, end);
       if (candidate.cost < best.cost) best = candidate;
     }
-    partitions.push({ ...best });
-    if (candidates.length === MAX_CANDIDATES) candidates.splice(findEvictionIndex(candidates), 1);
-    candidates.push(newest);
+    partitions.push({
+      start: best.start,
+      end,
+      previous: best.previous,
+      cost: best.cost,
+      slope: best.slope,
+    });
   }
 
   const intervals: HeadingInterval[] = [];
-  let partition = createCandidate(partitions, headingsRad.length).previous;
-  for (; partition; partition = partition.previous) intervals.push(partition);
+  let partition = findEntry(partitions, headingsRad.length, MAX_END_SAMPLES).previous;
+  for (; partition; partition = partition.previous) {
+    const { start, end, slope } = partition;
+    const meanHeadingRad = (sums.headings[end] - sums.headings[start]) / (end - start);
+    intervals.push({ start, end, meanHeadingRad, curvature: slope / SAMPLE_SPACING_M });
+  }
   return intervals.reverse();
 }

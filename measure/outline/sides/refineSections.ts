@@ -10,7 +10,7 @@ import { isStraight } from './straightness';
 
 /** Wander alone changes the heading by less than this. */
 const MAX_WANDER_TURN_RAD = 0.6;
-const MAX_ROUNDED_CORNER_M = 4;
+const MAX_ROUNDED_CORNER_M = { curved: 4, straight: 1 };
 /** A straight that runs into a curve must depart this far from that curve's continuation. */
 const MIN_SAGITTA_M = 0.5;
 const MAX_SIDESTEP_M = 0.6;
@@ -52,14 +52,19 @@ function areCollinear(before: Section, after: Section, closureGapM: number): boo
   return sidestepM <= MAX_SIDESTEP_M + driftM && isStraight(samples, driftM / 2);
 }
 
-/** Turns each short arc that only rounds the corner of two straights into their transition. */
+function isShortEnoughForCorner(section: Section): boolean {
+  return getSectionLength(section) <= MAX_ROUNDED_CORNER_M[section.shape];
+}
+
+/** Turns each short section that only rounds the corner of two straights into their transition. */
 function removeRoundedCorners(sections: readonly Section[], isClosed: boolean): Section[] {
   const refined: (Section | null)[] = [...sections];
   sections.forEach((section, index) => {
-    if (section.shape === 'straight' || getSectionLength(section) > MAX_ROUNDED_CORNER_M) return;
+    if (!isShortEnoughForCorner(section)) return;
     const before = getSection(sections, index - 1, isClosed);
     const after = getSection(sections, index + 1, isClosed);
     if (before?.shape !== 'straight' || after?.shape !== 'straight') return;
+    if (section.shape === 'straight' && [before, after].some(isShortEnoughForCorner)) return;
     const transition = section.transition.concat(section.samples, after.transition);
     if (!fitTurn(before, { ...after, transition }).corner) return;
     refined[index] = null;

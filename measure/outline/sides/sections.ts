@@ -1,4 +1,4 @@
-import { wrapAngle } from '@/measure/geometry/planVectors';
+import { getDistance, wrapAngle } from '@/measure/geometry/planVectors';
 import type { Side } from '@/types/outline';
 
 import { findMinIndex } from '../findMinIndex';
@@ -79,7 +79,7 @@ export function fitSectionLine({ samples }: Section): Line {
 /** True when the path turns more between two sections than the curvature of either explains. */
 export function isSharpTurn(before: Section, after: Section): boolean {
   const turnRad = after.entry.headingRad - before.exit.headingRad;
-  const transitionM = after.transition.length * SAMPLE_SPACING_M;
+  const transitionM = getDistance(before.samples[before.samples.length - 1], after.samples[0]);
   return [before.exit, after.entry].every(
     ({ curvature }) => Math.abs(wrapAngle(turnRad - curvature * transitionM)) > MIN_SHARP_TURN_RAD,
   );
