@@ -2,7 +2,7 @@ import { getDistance, interpolatePoints } from '@/measure/geometry/planVectors';
 import type { PlanPoint } from '@/types/geometry';
 
 import type { AnalysedSide } from './pathAnalysis';
-import { listWalkingIndices } from './sides/follower';
+import { isWithinReach, listWalkingIndices } from './sides/follower';
 import { isStraight } from './sides/straightness';
 import { smoothCurve } from './smoothCurve';
 
@@ -27,7 +27,8 @@ function listInnerPoints({ walkedPoints, start, end }: SidePath, radiusM: number
 }
 
 function traceCurve(side: SidePath): PlanPoint[] {
-  return smoothCurve([side.start].concat(listInnerPoints(side, SWING_RADIUS_M), side.end));
+  const points = [side.start].concat(listInnerPoints(side, SWING_RADIUS_M), side.end);
+  return isWithinReach(points) ? points : smoothCurve(points);
 }
 
 export function fitSide(side: SidePath): PlanPoint[] {

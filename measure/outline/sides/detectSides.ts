@@ -4,11 +4,12 @@ import type { PlanPoint } from '@/types/geometry';
 
 import { findMinIndex } from '../findMinIndex';
 import { getRingItem, rotateRing } from '../ring';
-import { sampleHeadings } from './follower';
+import { fitTurn } from './corners';
+import { isWithinReach, sampleHeadings } from './follower';
 import { joinPathEnd, joinSections } from './joints';
 import { refineSections } from './refineSections';
 import type { Section } from './sections';
-import { findSections, isSharpTurn } from './sections';
+import { findSections } from './sections';
 import type { Joint, SideSpan } from './sideSpan';
 
 const MIN_STRAIGHT_CHORD_FRACTION = 0.95;
@@ -71,8 +72,8 @@ export function detectClosedSides(ring: readonly PlanPoint[]): SideSpan[] {
   const sections = detectSections(ring, getDistance(ring[0], ring[ring.length - 1]));
   const hasJoint =
     sections.length > 1 ||
-    sections.some((section) => section.shape === 'curved' && isSharpTurn(section, section));
-  if (!hasJoint) return [createSingleSide(ring, ring.length)];
+    sections.some((section) => section.shape === 'curved' && fitTurn(section, section).corner);
+  if (!hasJoint || isWithinReach(ring)) return [createSingleSide(ring, ring.length)];
 
   const sideStarts = sections.flatMap((section, index) =>
     listSideStarts(joinSections(ring, getRingItem(sections, index - 1), section), section),

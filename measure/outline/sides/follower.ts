@@ -11,7 +11,6 @@ const MAX_REACH_M = 0.4;
 const MAX_LENGTH_TO_CHORD_RATIO = 1.15;
 /** In a turn on the spot, the follower moves less than this fraction of the phone's step. */
 const MIN_WALKING_ADVANCE_FRACTION = 0.5;
-/** A smaller path, such as the girth of a trunk, looks the same as a turn on the spot. */
 const MIN_WALKED_EXTENT_M = 1.4;
 
 export const SAMPLE_SPACING_M = 0.2;
@@ -37,9 +36,14 @@ function advanceFollower(follower: PlanPoint, phone: PlanPoint, radiusM: number)
   return distanceM - radiusM;
 }
 
+/** Such a path, for example the girth of a trunk, looks the same as a turn on the spot. */
+export function isWithinReach(path: readonly PlanPoint[]): boolean {
+  return path.every((point) => getDistance(point, path[0]) < MIN_WALKED_EXTENT_M);
+}
+
 /** Omits the points that the phone traced while the user stood and turned. Keeps both ends. */
 export function listWalkingIndices(path: readonly PlanPoint[]): number[] {
-  if (path.every((point) => getDistance(point, path[0]) < MIN_WALKED_EXTENT_M)) {
+  if (isWithinReach(path)) {
     return path.map((_, index) => index);
   }
   const follower = { ...path[0] };

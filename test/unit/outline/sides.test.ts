@@ -79,6 +79,17 @@ describe('curves', () => {
     expect(listSideShapes(outline)).toEqual(['curved']);
   });
 
+  test.each([0.35, 0.38, 0.41, 0.6])('keeps the girth of a trunk of radius %d m', (radiusM) => {
+    const outline = fitWalk(createCircleRoute(radiusM), 'loop', {
+      reachM: 0,
+      wanderM: 0,
+      swayM: 0,
+      speedMps: 0.3,
+      cornerRoundingM: 0,
+    });
+    expect(outline.lengthM / (2 * Math.PI * radiusM)).toBeCloseTo(1, 1);
+  });
+
   test('removes sway and a look around from a curve', () => {
     const outline = fitWalk(createCircleRoute(5), 'loop', { swayM: 0.04, lookAroundAtM: [9] });
     expect(outline.lengthM / (10 * Math.PI)).toBeCloseTo(1, 2);
