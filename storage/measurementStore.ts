@@ -48,6 +48,11 @@ export function createMeasurementStore(persistence: Persistence): StoreApi<Measu
   /** Result, Materials and Share load the same path in turn. */
   let lastLoadedPath: { id: string; points: readonly PathPoint[] } | undefined;
 
+  async function removeRecords(id: string): Promise<void> {
+    await draftRepository.removeDraft(id);
+    await listRepository.removeRecord(id);
+  }
+
   return createStore<MeasurementState>((set, get) => {
     /** Writes whatever the state holds for `id` when the write runs, so a retry is never stale. */
     function persistMeasurement(id: string, getCheckpoint?: () => Draft | null): Promise<boolean> {
@@ -60,9 +65,7 @@ export function createMeasurementStore(persistence: Persistence): StoreApi<Measu
         const draft = measurement
           ? { measurement, points: draftPoints.get(id) ?? [], isFinished: true }
           : getCheckpoint?.();
-        if (draft) return draftRepository.writeDraft(draft);
-        await draftRepository.removeDraft(id);
-        await listRepository.removeRecord(id);
+        return draft ? draftRepository.writeDraft(draft) : removeRecords(id);
       });
     }
 
@@ -171,7 +174,7 @@ export function createMeasurementStore(persistence: Persistence): StoreApi<Measu
         for (const id of ids) draftPoints.delete(id);
         await persistence.enqueueWrite(`purge:${ids[0]}`, async () => {
           // If the earlier removal failed, the record must still go before its path does.
-          for (const id of ids) await listRepository.removeRecord(id);
+          for (const id of ids) await removeRecords(id);
           const keys = await persistence.listKeys();
           await removeOrphanedKeys(persistence, keys, (id) => ids.includes(id));
         });

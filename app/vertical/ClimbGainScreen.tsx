@@ -48,9 +48,16 @@ export function ClimbGainScreen(): ReactNode {
         </>
       }
       banners={
-        <TrackingBanner tracking={tracking}>
-          {tracking.state === 'paused' && <Banner tone="warning" message={pausedMessage} />}
-        </TrackingBanner>
+        <>
+          <TrackingBanner tracking={tracking}>
+            {tracking.state === 'paused' && <Banner tone="warning" message={pausedMessage} />}
+          </TrackingBanner>
+          <SizedView style={styles.profile}>
+            {(size) => (
+              <HeightProfile points={status.profile} size={size} colors={screenDrawingColors} />
+            )}
+          </SizedView>
+        </>
       }
       footer={
         <SessionButtons
@@ -61,16 +68,16 @@ export function ClimbGainScreen(): ReactNode {
         />
       }
     >
-      <SizedView style={styles.profile}>
-        {(size) => (
-          <HeightProfile points={status.profile} size={size} colors={screenDrawingColors} />
-        )}
-      </SizedView>
       <SessionDialogs activity="climb" tracking={tracking} guard={guard} onFinish={finishClimb} />
     </ArStage>
   );
 }
 
 const styles = StyleSheet.create({
-  profile: { height: 110, borderRadius: metrics.cornerRadius, backgroundColor: palette.well },
+  profile: {
+    height: 110,
+    marginTop: 'auto',
+    borderRadius: metrics.cornerRadius,
+    backgroundColor: palette.well,
+  },
 });

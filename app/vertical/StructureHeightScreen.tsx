@@ -29,7 +29,6 @@ export function StructureHeightScreen(): ReactNode {
     <ArStage
       readout={<LiveFigure label="Height so far" valueM={status.heightM} rating={status} />}
       overlay={<Crosshair />}
-      banners={<ToolBanners tracking={tracking} refusal={refusal} />}
       footer={
         <Row>
           {hasBase && <Button label="Redo base" onPress={discardBase} isFlexible />}
@@ -44,6 +43,7 @@ export function StructureHeightScreen(): ReactNode {
         </Row>
       }
     >
+      <ToolBanners tracking={tracking} refusal={refusal} />
       <StepCard {...STEPS[status.shouldStepBack ? 'stepBack' : status.step]} />
     </ArStage>
   );

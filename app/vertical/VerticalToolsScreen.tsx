@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
+import { Touchable } from '@/components/ui/Touchable';
+import { DiagramCard } from '@/components/vertical/DiagramCard';
 import type { DiagramName } from '@/components/vertical/StepDiagram';
-import { StepDiagram } from '@/components/vertical/StepDiagram';
 import { KIND_LABELS } from '@/constants/wording';
 import type { VerticalKind } from '@/types/measurement';
 import type { ScreenProps } from '@/types/navigation';
@@ -32,14 +32,14 @@ export function VerticalToolsScreen({ navigation }: ScreenProps<'verticalTools'>
   return (
     <Screen>
       {TOOLS.map(({ kind, diagram, description }) => (
-        <Card key={kind}>
-          <ListRow
-            label={KIND_LABELS[kind]}
-            description={description}
-            leading={<StepDiagram name={diagram} />}
-            onPress={() => navigation.navigate(kind)}
-          />
-        </Card>
+        <Touchable key={kind} onPress={() => navigation.navigate(kind)}>
+          <DiagramCard diagram={diagram}>
+            <AppText variant="label">{KIND_LABELS[kind]}</AppText>
+            <AppText variant="caption" color="muted">
+              {description}
+            </AppText>
+          </DiagramCard>
+        </Touchable>
       ))}
     </Screen>
   );

@@ -13,7 +13,7 @@ import { SizedView } from '@/components/ui/SizedView';
 import { PathInsetSpacer } from '@/components/walk/PathInset';
 import { WalkOverlay } from '@/components/walk/WalkOverlay';
 import { WalkPromptDialog } from '@/components/walk/WalkPromptDialog';
-import { WalkReadout } from '@/components/walk/WalkReadout';
+import { WalkFigure, WalkStats } from '@/components/walk/WalkReadout';
 import { useSettings } from '@/hooks/app/useSettings';
 import type { Tracking } from '@/hooks/ar/useTracking';
 import type { LiveWalkModel } from '@/hooks/walk/useLiveWalk';
@@ -42,7 +42,7 @@ export function LiveWalkScreen({ walk }: { walk: Walk }): ReactNode {
   const guidance = getGuidance(tracking, model);
   return (
     <ArStage
-      readout={<WalkReadout store={store} />}
+      readout={<WalkFigure store={store} />}
       overlay={
         <SizedView style={StyleSheet.absoluteFill}>
           {(size) => <WalkOverlay store={store} size={size} />}
@@ -65,6 +65,7 @@ export function LiveWalkScreen({ walk }: { walk: Walk }): ReactNode {
         />
       }
     >
+      <WalkStats store={store} />
       <Row>
         <Button
           label={UNDO_LABELS[unitSystem]}

@@ -7,7 +7,7 @@ import { space } from '@/constants/theme';
 import { useAppEnvironment } from '@/hooks/app/appContext';
 
 const LINKS = {
-  'About the service': 'https://play.google.com/store/apps/details?id=com.google.ar.core',
+  'AR service': 'https://play.google.com/store/apps/details?id=com.google.ar.core',
   'Privacy Policy': 'https://policies.google.com/privacy',
   Terms: 'https://policies.google.com/terms',
 };

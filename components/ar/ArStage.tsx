@@ -13,7 +13,7 @@ interface ArStageProps {
   /** Fills the camera view. */
   overlay?: ReactNode;
   /** At the top of the camera view, which grows if they need the room. */
-  banners: ReactNode;
+  banners?: ReactNode;
   /** Below the camera. */
   children?: ReactNode;
   /** The main buttons, always in view. */

@@ -62,22 +62,23 @@ export const MeasurementCard = memo(function MeasurementCard({
         )}
         underlayColor={palette.text}
         onPress={() => navigation.navigate('result', { id })}
-        style={styles.summary}
       >
-        <Thumbnail kind={kind} thumbnail={measurement.thumbnail} />
-        <View style={styles.facts}>
-          <AppText variant="label" numberOfLines={2} style={styles.name}>
-            {name}
-          </AppText>
-          <View style={styles.line}>
-            <AppText variant="title">{mainValue}</AppText>
-            {secondValue !== undefined && <AppText color="muted">{secondValue}</AppText>}
-          </View>
-          <View style={styles.line}>
-            <ConfidenceBadge rating={measurement} />
-            <AppText variant="caption" color={status === 'draft' ? 'caution' : 'muted'}>
-              {dateText}
+        <View style={styles.summary}>
+          <Thumbnail kind={kind} thumbnail={measurement.thumbnail} />
+          <View style={styles.facts}>
+            <AppText variant="label" numberOfLines={2} style={styles.name}>
+              {name}
             </AppText>
+            <View style={styles.line}>
+              <AppText variant="title">{mainValue}</AppText>
+              {secondValue !== undefined && <AppText color="muted">{secondValue}</AppText>}
+            </View>
+            <View style={styles.line}>
+              <ConfidenceBadge rating={measurement} />
+              <AppText variant="caption" color={status === 'draft' ? 'caution' : 'muted'}>
+                {dateText}
+              </AppText>
+            </View>
           </View>
         </View>
       </RectButton>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { QuantityField } from '@/components/ui/QuantityField';
+import { space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/app/useAnnouncement';
 import type { MaterialForm } from '@/hooks/result/useMaterials';
 import type { IconName } from '@/types/icon';
@@ -46,8 +47,14 @@ export function MaterialCard({
           <AppText variant="headline" color="mint">
             {quantity.amount}
           </AppText>
-          <AppText variant="caption">{quantity.arithmetic.join('\n')}</AppText>
-          <View>
+          <View style={styles.lines}>
+            {quantity.arithmetic.map((line) => (
+              <AppText key={line} variant="caption">
+                {line}
+              </AppText>
+            ))}
+          </View>
+          <View style={styles.lines}>
             <AppText variant="caption" color="muted">
               If lengths are 3% shorter: {quantity.range[0]}
             </AppText>
@@ -60,3 +67,5 @@ export function MaterialCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ lines: { gap: space.tiny } });

@@ -15,7 +15,7 @@ export function StorageBanner(): ReactNode {
     <View style={styles.frame}>
       <Banner
         tone="error"
-        message="Couldn't save. Keep Paceout open and free some space."
+        message="Couldn't save. Is the phone full?"
         action={{ label: 'Retry saving', onPress: retryFailedWrites }}
       />
     </View>

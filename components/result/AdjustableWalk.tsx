@@ -41,7 +41,7 @@ export function AdjustableWalk({ openWalk, children }: AdjustableWalkProps): Rea
         {(size) => <ZoomableSketch outline={outline} size={size} onPressSide={model.toggleGap} />}
       </PictureFrame>
       {children}
-      <Card title="Adjust">
+      <Card>
         <Choice
           label="Outline"
           isLabelHidden

@@ -19,7 +19,6 @@ import {
 
 export function FiguresCard({ measurement }: { measurement: Measurement }): ReactNode {
   const formatter = useFormatter();
-  const { confidenceReasons } = measurement;
   const { label, value, alternative } = describeMainFigure(measurement, formatter);
   const otherFigures = describeOtherFigures(measurement, formatter);
   const confidenceText = describeConfidence(measurement);
@@ -55,17 +54,15 @@ export function FiguresCard({ measurement }: { measurement: Measurement }): Reac
       )}
       <View style={styles.provenance}>
         <AppText variant="caption" color="muted">
-          Method
+          Method: {measurement.method}
         </AppText>
-        <AppText>{measurement.method}</AppText>
-      </View>
-      <View>
         <AppText variant="caption" color="muted">
           Confidence: {confidenceText}
         </AppText>
-        {confidenceReasons.length === 0 && <AppText>Nothing lowered it.</AppText>}
-        {confidenceReasons.map((reason) => (
-          <AppText key={reason}>• {reason}</AppText>
+        {measurement.confidenceReasons.map((reason) => (
+          <AppText key={reason} variant="caption">
+            • {reason}
+          </AppText>
         ))}
       </View>
     </Card>
@@ -74,5 +71,10 @@ export function FiguresCard({ measurement }: { measurement: Measurement }): Reac
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.large, rowGap: space.small },
-  provenance: { paddingTop: space.compact, borderTopWidth: 1, borderTopColor: palette.raised },
+  provenance: {
+    gap: space.tiny,
+    paddingTop: space.compact,
+    borderTopWidth: 1,
+    borderTopColor: palette.raised,
+  },
 });

@@ -6,10 +6,12 @@ import { metrics, palette } from '@/constants/theme';
 import type { Size } from '@/types/geometry';
 
 /** Leaves the main figure in view below the picture. */
-const FRACTION_OF_WINDOW_HEIGHT = 0.36;
+const FRACTION_OF_WINDOW_HEIGHT = 0.3;
+const MIN_HEIGHT = 200;
 
 export function PictureFrame({ children }: { children(size: Size): ReactNode }): ReactNode {
-  const height = Math.round(useWindowDimensions().height * FRACTION_OF_WINDOW_HEIGHT);
+  const windowHeight = useWindowDimensions().height;
+  const height = Math.max(MIN_HEIGHT, Math.round(windowHeight * FRACTION_OF_WINDOW_HEIGHT));
   return (
     <SizedView style={[styles.frame, { minHeight: height }]}>
       {({ width }) => children({ width, height })}

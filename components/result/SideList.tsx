@@ -31,7 +31,7 @@ export function SideList({
 
   function describeState({ isGap, offsetM }: Side): string {
     const state = isGap ? 'Gap, left out' : 'Counted';
-    return offsetM === 0 ? state : `${state} · ${describeEdgeOffset(offsetM, formatter)}`;
+    return offsetM === 0 ? state : `${state}\n${describeEdgeOffset(offsetM, formatter)}`;
   }
 
   return (

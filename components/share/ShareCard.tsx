@@ -31,7 +31,7 @@ interface ShareCardProps extends OpenMeasurement {
 export function ShareCard({ measurement, points, openWalk, ref }: ShareCardProps): ReactNode {
   const report = createReport(measurement, openWalk?.outline ?? null, useFormatter());
   return (
-    <View ref={ref} collapsable={false} style={styles.card}>
+    <View ref={ref} testID="share-card" collapsable={false} style={styles.card}>
       <View>
         <PrintText variant="title">{report.title}</PrintText>
         <PrintText color="mutedInk">
@@ -68,7 +68,11 @@ export function ShareCard({ measurement, points, openWalk, ref }: ShareCardProps
         <PrintText variant="caption">{report.quantities.join('\n')}</PrintText>
       )}
       <View style={styles.section}>
-        <PrintText color="mutedInk">{report.details.join('\n')}</PrintText>
+        {report.details.map((line) => (
+          <PrintText key={line} color="mutedInk">
+            {line}
+          </PrintText>
+        ))}
       </View>
       <PrintText color="cautionInk" style={styles.notice}>
         {report.notice}
@@ -80,7 +84,12 @@ export function ShareCard({ measurement, points, openWalk, ref }: ShareCardProps
 const styles = StyleSheet.create({
   card: { gap: space.small, padding: space.regular, backgroundColor: palette.paper },
   picture: { height: 260, marginHorizontal: -space.regular },
-  section: { paddingTop: space.small, borderTopWidth: 1, borderTopColor: palette.muted },
+  section: {
+    gap: space.tiny,
+    paddingTop: space.small,
+    borderTopWidth: 1,
+    borderTopColor: palette.muted,
+  },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.large, rowGap: space.small },
   notice: { fontWeight: '600' },
 });

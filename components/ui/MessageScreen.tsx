@@ -31,8 +31,11 @@ export function MessageScreen({
   children,
 }: MessageScreenProps): ReactNode {
   useAnnouncement(title);
+  const buttons = actions.map((action) => <Button key={action.label} {...action} />);
+  // Several pinned buttons would leave no room for the message with large text.
+  const isPinned = buttons.length === 1;
   return (
-    <Screen>
+    <Screen footer={isPinned && buttons}>
       <View style={styles.message}>
         <View style={styles.iconDisc}>
           <Icon name={icon} size={48} color="mint" />
@@ -45,9 +48,7 @@ export function MessageScreen({
         </AppText>
       </View>
       {children}
-      {actions.map((action) => (
-        <Button key={action.label} {...action} />
-      ))}
+      {!isPinned && buttons}
     </Screen>
   );
 }

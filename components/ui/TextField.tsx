@@ -26,6 +26,7 @@ export function TextField({ label, error = null, hint, ...inputProps }: TextFiel
         error={error !== null}
         keyboardAppearance="dark"
         style={styles.input}
+        contentStyle={inputProps.multiline && styles.multiline}
         outlineStyle={styles.outline}
         {...inputProps}
       />
@@ -41,5 +42,10 @@ export function TextField({ label, error = null, hint, ...inputProps }: TextFiel
 const styles = StyleSheet.create({
   field: { gap: space.small },
   input: { backgroundColor: palette.well },
+  multiline: {
+    minHeight: 2 * metrics.controlHeight,
+    paddingTop: space.compact,
+    paddingBottom: space.compact,
+  },
   outline: { borderRadius: metrics.innerCornerRadius },
 });

@@ -6,7 +6,6 @@ import { Stroke } from '@/components/sketch/Stroke';
 
 const DATA = 'M32 4v18m0 20v18M4 32h18m20 0h18M32 32h.1';
 
-/** Stays above the banners, so that a message never hides the point of aim. */
 export function Crosshair(): ReactNode {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centre]}>
@@ -19,5 +18,5 @@ export function Crosshair(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  centre: { zIndex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  centre: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -33,8 +33,8 @@ const DIAGRAMS = {
   },
   standStill: {
     scene: GROUND,
-    person: drawPerson(38, 68, 'l3 7l3-3'),
-    highlight: 'M46 44v9M27 44v12M55 44v12',
+    person: drawPerson(28, 68, 'l3 7l3-3'),
+    highlight: 'M37 45v8M57 20a11 11 0 1 0 .1 0M57 25v6l4 3M53 14h8',
   },
   jump: {
     scene: GROUND,

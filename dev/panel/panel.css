@@ -1,8 +1,6 @@
 #page {
   display: flex;
-  flex-wrap: wrap;
   width: 100%;
-  overflow-y: auto;
   background: #111;
   color-scheme: dark;
 }
@@ -14,14 +12,9 @@
   background: #222;
 }
 
-@media (max-width: 700px) {
-  #phone {
-    width: 100%;
-  }
-}
-
 #panel {
-  flex: 1 1 260px;
+  flex: 1;
+  overflow-y: auto;
   max-width: 520px;
   padding: 8px 24px;
   color: #eee;
@@ -56,4 +49,34 @@
 
 #panel pre {
   white-space: pre-wrap;
+}
+
+#panel-toggle {
+  display: none;
+}
+
+/* In a phone-sized window the app fills it, and a tab at the top opens the panel over it. */
+@media (max-width: 700px) {
+  #phone {
+    width: 100%;
+  }
+
+  #panel-toggle {
+    display: block;
+    position: fixed;
+    top: 0;
+    left: 45%;
+    font-size: 11px;
+  }
+
+  #panel {
+    display: none;
+    position: fixed;
+    inset: 24px 0 0;
+    background: #111;
+  }
+
+  #panel-toggle[aria-expanded='true'] + #panel {
+    display: block;
+  }
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { CALIBRATION_WALK_COUNT } from '@/measure/calibration';
 import type { Measurement, WalkMode } from '@/types/measurement';
 import type { Locator, Page } from '@playwright/test';
 
@@ -98,7 +99,7 @@ export class AppDriver {
     await this.setControls({ stopAtPercent: percent });
     await this.page.waitForFunction(
       (target) => paceoutDev.controlStore.getState().progressPercent >= target,
-      percent,
+      Math.floor(percent),
     );
   }
 
@@ -110,6 +111,16 @@ export class AppDriver {
   async measureWalk(mode: WalkMode, scene?: SceneName): Promise<void> {
     await this.startWalk(mode, scene);
     await this.finishWalk();
+  }
+
+  /** From Check my phone. */
+  async walkTape(tapedLength: string): Promise<void> {
+    await this.getField('Taped length').fill(tapedLength);
+    for (let walkIndex = 0; walkIndex < CALIBRATION_WALK_COUNT; walkIndex++) {
+      await this.pressButton(/^Walk the tape/);
+      await this.pressButton('Start');
+      await this.finishWalk();
+    }
   }
 
   async saveResult(): Promise<void> {

@@ -21,5 +21,5 @@ export function readScreenCue(): 'returnToStart' | 'paused' | 'move' | 'wait' {
   if (document.querySelector('[role="dialog"]')) return 'wait';
   if (/Resume/.test(text)) return 'paused';
   if (/Finish|Mark top|Jump!|Capture height/.test(text)) return 'move';
-  return /Start|Mark base|Arm/.test(text) ? 'returnToStart' : 'wait';
+  return /Start|Mark base|Arm|Keep still/.test(text) ? 'returnToStart' : 'wait';
 }

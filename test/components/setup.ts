@@ -5,3 +5,5 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// Icons would otherwise load their font, and render again, after a test has ended.
+jest.mock('expo-font', () => ({ isLoaded: () => true }));

@@ -10,8 +10,19 @@ const TERM_PATTERN = /((?:\d+ )?\d+\/\d+|[\d.,]*\d[.,]?) ?([^\d]*)/g;
 const FRACTION_PATTERN = /^(?:(\d+) )?(\d+)\/(\d+)$/;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
+/** The keypad of a locale such as Arabic types that locale's own digits and decimal mark. */
+function convertToLatinDigits(text: string, formatter: Formatter): string {
+  let latinText = text.replaceAll('٫', '.');
+  for (let digit = 0; digit <= 9; digit++) {
+    latinText = latinText.replaceAll(formatter.formatPlainNumber(digit), String(digit));
+  }
+  return latinText;
+}
+
 function normaliseText(text: string): string {
   return text
+    .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC').replace('⁄', '/')}`)
+    .replace(/[！-～]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/(\d) ?([.,/]) ?(?=\d)/g, '$1$2')
@@ -49,7 +60,7 @@ function sumTerms(text: string, rule: QuantityRule, formatter: Formatter): Parse
     if (previousUnit && !(previousUnit === FOOT && unit === INCH)) {
       return { error: 'Enter one number, or feet and then inches.' };
     }
-    const number = parseNumber(numberText, formatter.decimalSeparator);
+    const number = parseNumber(numberText, formatter.decimalSeparator === ',' ? ',' : '.');
     if ('error' in number) return number;
     total += number.value * unit.size;
     previousUnit = unit;
@@ -63,7 +74,7 @@ export function parseQuantity(
   rule: QuantityRule,
   formatter: Formatter,
 ): ParsedQuantity {
-  const text = normaliseText(typedText);
+  const text = normaliseText(convertToLatinDigits(typedText, formatter));
   if (/^[-−]/.test(text)) return { error: "It can't be negative." };
   if (!/^[.,]?\d/.test(text)) return { error: 'Enter a number.' };
   if (/\d \d+(?![\d/])/.test(text)) return { error: 'There is a space inside the number.' };
