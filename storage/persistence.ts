@@ -1,4 +1,5 @@
-import type { ZodMiniType } from 'zod/mini';
+import type { GenericSchema } from 'valibot';
+import { parse } from 'valibot';
 import type { StoreApi } from 'zustand';
 import { createStore } from 'zustand';
 
@@ -27,7 +28,7 @@ export interface Persistence {
   retryFailedWrites(): Promise<void>;
   /** Resolves to null, and records the problem in `healthStore`, if `read` throws. */
   tryRead<Result>(read: () => Promise<Result>): Promise<Result | null>;
-  readDocument<Document>(key: string, schema: ZodMiniType<Document>): Promise<Document>;
+  readDocument<Document>(key: string, schema: GenericSchema<Document>): Promise<Document>;
   /** Resolves to false, and writes nothing, if the document exceeds MAX_VALUE_BYTES. */
   writeDocumentIfFits(key: string, document: object): Promise<boolean>;
   writeDocument(key: string, document: object): Promise<void>;
@@ -93,9 +94,9 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
       const text = await storage.getItem(key);
       if (text === null) throw new Error(`no value under key ${key}`);
       const json: unknown = JSON.parse(text);
-      const { version } = versionSchema.parse(json);
+      const { version } = parse(versionSchema, json);
       if (version > FORMAT_VERSION) throw new NewerFormatError(`key ${key} has version ${version}`);
-      return schema.parse(json);
+      return parse(schema, json);
     },
     async writeDocument(key, document) {
       if (await writeDocumentIfFits(key, document)) return;

@@ -6,6 +6,7 @@ import type { TrackingStatus } from '@/measure/track/trackingStatus';
 import { getTrackingStatus } from '@/measure/track/trackingStatus';
 
 interface Snapshot<Status> {
+  revision: number;
   status: Status;
   tracking: TrackingStatus;
 }
@@ -21,7 +22,9 @@ export function createSessionStore<Session extends TrackedSession, Status>(
   session: Session,
   getStatus: (session: Session) => Status,
 ): SessionStore<Session, Status> {
+  let revision = 0;
   const getSnapshot = (): Snapshot<Status> => ({
+    revision: revision++,
     status: getStatus(session),
     tracking: getTrackingStatus(session),
   });

@@ -57,6 +57,7 @@ export function HomeScreen({ navigation }: ScreenProps<'home'>): ReactNode {
         <View style={styles.fill}>
           <ListControls query={home.query} onChange={home.updateQuery} />
           <MeasurementList
+            key={home.listKey}
             measurements={home.visibleMeasurements}
             header={banners.length > 0 ? <View style={styles.banners}>{banners}</View> : null}
             onShowAll={home.clearFilters}

@@ -88,7 +88,12 @@ export function ResultScreen(props: OpenMeasurement): ReactNode {
           />
         </Card>
       )}
-      <NameAndNotesCard measurement={measurement} onChange={editText} />
+      <NameAndNotesCard
+        initialName={measurement.name}
+        initialNotes={measurement.notes}
+        defaultName={measurement.defaultName}
+        onChange={editText}
+      />
       <Button
         label="Delete"
         icon="trash-can-outline"

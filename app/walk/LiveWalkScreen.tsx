@@ -10,7 +10,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { SizedView } from '@/components/ui/SizedView';
-import { PathInsetSpacer } from '@/components/walk/PathInset';
+import { PathInset } from '@/components/walk/PathInset';
 import { WalkOverlay } from '@/components/walk/WalkOverlay';
 import { WalkPromptDialog } from '@/components/walk/WalkPromptDialog';
 import { WalkFigure, WalkStats } from '@/components/walk/WalkReadout';
@@ -53,7 +53,7 @@ export function LiveWalkScreen({ walk }: { walk: Walk }): ReactNode {
           <TrackingBanner tracking={tracking}>
             {guidance && <Banner {...guidance} />}
           </TrackingBanner>
-          <PathInsetSpacer />
+          <PathInset store={store} />
         </>
       }
       footer={

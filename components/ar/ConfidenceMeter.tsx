@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 
@@ -9,9 +8,7 @@ import { CONFIDENCE_LABELS } from '@/constants/wording';
 import type { Confidence } from '@/types/measurement';
 import { describeConfidence } from '@/utils/describe/figures';
 
-export const ConfidenceMeter = memo(function ConfidenceMeter(
-  rating: Omit<Confidence, 'confidenceReasons'>,
-): ReactNode {
+export function ConfidenceMeter(rating: Omit<Confidence, 'confidenceReasons'>): ReactNode {
   const color = confidenceColors[rating.confidenceLevel];
   return (
     <View
@@ -37,6 +34,6 @@ export const ConfidenceMeter = memo(function ConfidenceMeter(
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ meter: { gap: space.tiny } });

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -24,13 +25,14 @@ export function MeasurementList({
   header,
   onShowAll,
 }: MeasurementListProps): ReactNode {
-  const formatter = useFormatter();
+  const formatter = useDeferredValue(useFormatter());
   return (
     <FlatList
       data={measurements}
       renderItem={({ item }) => <MeasurementCard measurement={item} formatter={formatter} />}
-      initialNumToRender={7}
-      windowSize={5}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -4,13 +4,14 @@ import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import type { MeasurementText } from '@/hooks/result/useResult';
-import type { Measurement } from '@/types/measurement';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, normaliseName, truncateText } from '@/utils/names';
 
 const COUNTER_THRESHOLD_FRACTION = 0.8;
 
 interface NameAndNotesCardProps {
-  measurement: Measurement;
+  initialName: string;
+  initialNotes: string;
+  defaultName: string;
   onChange(text: MeasurementText): void;
 }
 
@@ -20,8 +21,13 @@ function describeLength(text: string, maxLength: number): string | undefined {
   return isNearLimit ? `${length} of ${maxLength} characters` : undefined;
 }
 
-export function NameAndNotesCard({ measurement, onChange }: NameAndNotesCardProps): ReactNode {
-  const [{ name, notes }, setText] = useState<MeasurementText>(measurement);
+export function NameAndNotesCard({
+  initialName,
+  initialNotes,
+  defaultName,
+  onChange,
+}: NameAndNotesCardProps): ReactNode {
+  const [{ name, notes }, setText] = useState({ name: initialName, notes: initialNotes });
 
   function changeText(text: MeasurementText): void {
     setText(text);
@@ -33,11 +39,11 @@ export function NameAndNotesCard({ measurement, onChange }: NameAndNotesCardProp
       <TextField
         label="Name"
         value={name}
-        placeholder={measurement.defaultName}
+        placeholder={defaultName}
         hint={describeLength(name, MAX_NAME_LENGTH)}
         returnKeyType="done"
         onChangeText={(text) => changeText({ name: truncateText(text, MAX_NAME_LENGTH), notes })}
-        onBlur={() => setText({ name: normaliseName(name, measurement.defaultName), notes })}
+        onBlur={() => setText({ name: normaliseName(name, defaultName), notes })}
       />
       <TextField
         label="Notes"

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/hooks/app/useAnnouncement';
@@ -12,11 +11,11 @@ export interface Step {
   instruction: string;
 }
 
-export const StepCard = memo(function StepCard({ diagram, instruction }: Step): ReactNode {
+export function StepCard({ diagram, instruction }: Step): ReactNode {
   useAnnouncement(instruction);
   return (
     <DiagramCard diagram={diagram}>
       <AppText>{instruction}</AppText>
     </DiagramCard>
   );
-});
+}

@@ -5,11 +5,7 @@ import { DrawingLabel } from '@/components/sketch/DrawingLabel';
 import { Stroke } from '@/components/sketch/Stroke';
 import type { ColorName } from '@/constants/theme';
 import { palette } from '@/constants/theme';
-import type { Camera, Lens } from '@/measure/geometry/camera';
-import { projectPoint, projectPolyline } from '@/measure/geometry/camera';
-import type { WalkScene } from '@/measure/walk/walkScene';
-import type { ScreenPoint } from '@/types/geometry';
-import { createDotsData, createPathData } from '@/utils/drawing/svgPath';
+import type { ScreenPoint, Size } from '@/types/geometry';
 
 interface MarkerProps {
   point: ScreenPoint | null;
@@ -29,23 +25,26 @@ function Marker({ point, label, color }: MarkerProps): ReactNode {
 }
 
 interface GroundPathProps {
-  scene: WalkScene;
-  camera: Camera;
-  lens: Lens;
+  size: Size;
+  pathData: string;
+  cornersData: string;
+  start: ScreenPoint | null;
+  pathEnd: ScreenPoint | null;
 }
 
-export function GroundPath({ scene, camera, lens }: GroundPathProps): ReactNode {
-  const data = createPathData(
-    scene.groundRuns.flatMap((run) => projectPolyline(camera, lens, run)),
-  );
-  const corners = scene.corners.flatMap((corner) => projectPoint(camera, lens, corner) ?? []);
-  const pathEnd = scene.pathEnd && projectPoint(camera, lens, scene.pathEnd);
+export function GroundPath({
+  size,
+  pathData,
+  cornersData,
+  start,
+  pathEnd,
+}: GroundPathProps): ReactNode {
   return (
-    <Svg width={lens.width} height={lens.height} aria-hidden>
-      <Stroke data={data} color="well" width={13} />
-      <Stroke data={data} color="mint" width={8} />
-      <Stroke data={createDotsData(corners)} color="text" width={18} />
-      <Marker point={projectPoint(camera, lens, scene.start)} label="Start" color="text" />
+    <Svg width={size.width} height={size.height} aria-hidden>
+      <Stroke data={pathData} color="well" width={13} />
+      <Stroke data={pathData} color="mint" width={8} />
+      <Stroke data={cornersData} color="text" width={18} />
+      <Marker point={start} label="Start" color="text" />
       <Marker point={pathEnd} label="Path end" color="caution" />
     </Svg>
   );

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Stroke } from '@/components/sketch/Stroke';
-import { metrics, palette, space } from '@/constants/theme';
+import { metrics, palette } from '@/constants/theme';
+import { useStaggeredUpdates } from '@/hooks/walk/useStaggeredUpdates';
+import type { WalkStore } from '@/hooks/walk/useWalk';
 import { getBounds } from '@/measure/geometry/polyline';
-import type { WalkScene } from '@/measure/walk/walkScene';
+import { getOverviewScene } from '@/measure/walk/walkScene';
 import type { PlanPoint, Size } from '@/types/geometry';
 import { createDotsData, createPathData } from '@/utils/drawing/svgPath';
 import { convertPolylines, convertToScreen, fitViewport } from '@/utils/drawing/viewport';
@@ -14,12 +16,13 @@ const SIZE: Size = { width: 96, height: 96 };
 const MARGIN: Size = { width: 12, height: 12 };
 const MIN_EXTENT_M = 4;
 
-export function PathInset({ scene }: { scene: WalkScene }): ReactNode {
-  const bounds = getBounds([...scene.overviewRuns.flat(), scene.walker, scene.start]);
+export function PathInset({ store }: { store: WalkStore }): ReactNode {
+  const scene = useStaggeredUpdates(store, 'inset', getOverviewScene);
+  const bounds = getBounds([...scene.runs.flat(), scene.walker, scene.start]);
   const viewport = fitViewport(bounds, SIZE, MARGIN, MIN_EXTENT_M);
   const traceDots = (points: PlanPoint[]): string =>
     createDotsData(points.map((point) => convertToScreen(viewport, point)));
-  const pathData = createPathData(convertPolylines(viewport, scene.overviewRuns));
+  const pathData = createPathData(convertPolylines(viewport, scene.runs));
   const walker = convertToScreen(viewport, scene.walker);
   const headingDegrees = Math.round((scene.headingRad * 180) / Math.PI);
 
@@ -39,16 +42,10 @@ export function PathInset({ scene }: { scene: WalkScene }): ReactNode {
   );
 }
 
-/** Reserves the inset's height below the banners, so that they never overlap it. */
-export function PathInsetSpacer(): ReactNode {
-  return <View style={SIZE} />;
-}
-
 const styles = StyleSheet.create({
   inset: {
-    position: 'absolute',
-    right: space.small,
-    bottom: space.small,
+    alignSelf: 'flex-end',
+    marginTop: 'auto',
     borderRadius: metrics.innerCornerRadius,
     backgroundColor: palette.well,
   },

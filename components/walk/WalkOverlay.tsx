@@ -4,23 +4,33 @@ import { useStore } from 'zustand';
 import { useAppEnvironment } from '@/hooks/app/appContext';
 import { usePhoneHeight } from '@/hooks/walk/usePhoneHeight';
 import type { WalkStore } from '@/hooks/walk/useWalk';
-import { getWalkScene } from '@/measure/walk/walkScene';
+import { projectPoint, projectPolyline } from '@/measure/geometry/camera';
+import { getGroundScene } from '@/measure/walk/walkScene';
 import type { Size } from '@/types/geometry';
+import { createDotsData, createPathData } from '@/utils/drawing/svgPath';
 
 import { GroundPath } from './GroundPath';
-import { PathInset } from './PathInset';
 
+/** Projects the path onto the camera image. */
 export function WalkOverlay({ store, size }: { store: WalkStore; size: Size }): ReactNode {
-  // Subscribes to every pose. The scene is read from the session, which is too large to copy.
+  'use no memo';
+  // Renders on every pose, unmemoised, because it reads the session, which is mutated in place.
   useStore(store);
   const projection = useAppEnvironment().ar.getProjection();
-  const scene = getWalkScene(store.session, usePhoneHeight(store));
+  const scene = getGroundScene(store.session, usePhoneHeight(store));
+  if (!scene || !projection) return null;
+
+  const { camera, runs, corners, start, pathEnd } = scene;
+  const lens = { ...projection, ...size };
   return (
-    <>
-      {scene.camera && projection && (
-        <GroundPath scene={scene} camera={scene.camera} lens={{ ...projection, ...size }} />
+    <GroundPath
+      size={size}
+      pathData={createPathData(runs.flatMap((run) => projectPolyline(camera, lens, run)))}
+      cornersData={createDotsData(
+        corners.flatMap((corner) => projectPoint(camera, lens, corner) ?? []),
       )}
-      <PathInset scene={scene} />
-    </>
+      start={projectPoint(camera, lens, start)}
+      pathEnd={pathEnd && projectPoint(camera, lens, pathEnd)}
+    />
   );
 }

@@ -9,6 +9,7 @@
   display: flex;
   width: 390px;
   height: 100vh;
+  contain: size layout;
   background: #222;
 }
 

@@ -101,6 +101,8 @@ export class AppDriver {
       (target) => paceoutDev.controlStore.getState().progressPercent >= target,
       Math.floor(percent),
     );
+    // Live Walk refreshes its displays over three poses.
+    await this.page.evaluate(() => [1, 2, 3].forEach(() => paceoutDev.tracker.emitFrame()));
   }
 
   async finishWalk(): Promise<void> {

@@ -17,7 +17,7 @@ export const PHONE_PAGE_OPTIONS = {
 /** Exports the dev entry as a production web build and serves it. Returns a function to stop. */
 export default async function serveWebBuild(): Promise<() => void> {
   const env = { ...process.env, EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
-  execSync('npm run -s build:web', { env });
+  execSync('npm run -s build:web', { env, stdio: 'pipe' });
   const server = createServer(sirv('build/web')).listen(PORT, HOST);
   await once(server, 'listening');
   return () => server.close().closeAllConnections();

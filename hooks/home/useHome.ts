@@ -44,6 +44,8 @@ interface HomeModel {
   isEmpty: boolean;
   /** Unsaved results first, then the saved ones in the chosen order. */
   visibleMeasurements: Measurement[];
+  /** Changes with the query that `visibleMeasurements` answers. */
+  listKey: string;
   query: ListQuery;
   updateQuery(changes: Partial<ListQuery>): void;
   clearFilters(): void;
@@ -55,7 +57,10 @@ interface HomeModel {
 export function useHome(): HomeModel {
   const navigation = useNavigation<Navigation>();
   const { measurementStore, persistence, sharing, locale } = useAppEnvironment();
-  const { isLoaded, saved, drafts } = useStore(measurementStore);
+  const currentState = useStore(measurementStore);
+  // Changes are deferred, so that the list never delays the screen on which they were made.
+  const deferredState = useDeferredValue(currentState);
+  const { isLoaded, saved, drafts } = deferredState.isLoaded ? deferredState : currentState;
   const health = useStore(persistence.healthStore);
   const { hasFailed, runShare } = useShareAction();
   const [query, setQuery] = useState<ListQuery>({ searchText: '', kind: null, order: 'newest' });
@@ -80,10 +85,12 @@ export function useHome(): HomeModel {
     );
   }
 
-  const exportList = useCallback(
-    () => runShare(() => sharing.shareFile(createListCsv(measurements))),
-    [measurements, runShare, sharing],
-  );
+  // Stable, because a new function would render the navigator's header, and so every screen, again.
+  const exportList = useCallback(() => {
+    const state = measurementStore.getState();
+    const newestFirst = sortMeasurements([...state.drafts, ...state.saved], 'newest', locale);
+    return runShare(() => sharing.shareFile(createListCsv(newestFirst)));
+  }, [locale, measurementStore, runShare, sharing]);
   const updateQuery = (changes: Partial<ListQuery>): void => setQuery({ ...query, ...changes });
   const clearFilters = (): void => updateQuery({ searchText: '', kind: null });
 
@@ -97,6 +104,7 @@ export function useHome(): HomeModel {
     isLoaded,
     isEmpty: measurements.length === 0,
     visibleMeasurements,
+    listKey: [searchText, kind, order].join(),
     query,
     updateQuery,
     clearFilters,

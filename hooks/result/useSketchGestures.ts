@@ -31,8 +31,9 @@ export function useSketchGestures(
   const [zoom, setZoom] = useState(NO_ZOOM);
   const layout = useSketchLayout(outline, size, zoom);
 
-  function changeZoom(factor: number, focus = { x: size.width / 2, y: size.height / 2 }): void {
-    setZoom((current) => scaleZoom(current, size, factor, focus));
+  function changeZoom(factor: number, focus?: ScreenPoint): void {
+    const centre = { x: size.width / 2, y: size.height / 2 };
+    setZoom((current) => scaleZoom(current, size, factor, focus ?? centre));
   }
 
   function pressSideAt({ x, y }: ScreenPoint): void {

@@ -60,7 +60,16 @@ export function projectPoint(camera: Camera, lens: Lens, point: Vector3): Screen
   return isInFront(cameraPoint) ? applyLens(lens, cameraPoint) : null;
 }
 
-/** Returns the parts of the polyline that are in front of the camera. */
+function isOutsideView(points: ScreenPoint[], { width, height }: Size): boolean {
+  return (
+    points.every(({ y }) => y > height) ||
+    points.every(({ y }) => y < 0) ||
+    points.every(({ x }) => x > width) ||
+    points.every(({ x }) => x < 0)
+  );
+}
+
+/** Returns the parts of the polyline that are in front of the camera and may be in view. */
 export function projectPolyline(
   camera: Camera,
   lens: Lens,
@@ -78,6 +87,6 @@ export function projectPolyline(
     previous = current;
   }
   return parts
-    .filter((part) => part.length > 1)
-    .map((part) => part.map((point) => applyLens(lens, point)));
+    .map((part) => part.map((point) => applyLens(lens, point)))
+    .filter((part) => part.length > 1 && !isOutsideView(part, lens));
 }

@@ -82,7 +82,7 @@ export function getLongestExtent(bounds: Bounds): number {
 }
 
 // Douglas-Peucker is quadratic on paths that double back often, so long inputs go in blocks.
-const SIMPLIFY_BLOCK_SIZE = 2000;
+const SIMPLIFY_BLOCK_SIZE = 200;
 
 /** Returns the subset of `points` that stays within `toleranceM` of the polyline. */
 export function simplifyPolyline<Point extends PlanPoint>(

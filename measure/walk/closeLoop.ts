@@ -1,5 +1,4 @@
 import type { Deduction } from '@/measure/confidence';
-import { measureEnclosedArea } from '@/measure/geometry/enclosedArea';
 import {
   addPoints,
   getDistance,
@@ -13,7 +12,7 @@ import type { LoopClosure, PathPoint } from '@/types/measurement';
 import type { Lap } from './findLap';
 import { findLap } from './findLap';
 import { selectLap } from './selectLap';
-import { getSmoothedLength, smoothPath } from './smoothing';
+import { getSmoothedLength } from './smoothing';
 
 const MAX_DRIFT_FRACTION = 0.02;
 
@@ -87,9 +86,6 @@ export function closeLoop(
   }
   if (hasExtraLaps) {
     deductions.push({ reason: 'went round more than once, so the last full lap is used' });
-  }
-  if (measureEnclosedArea(smoothPath(lap)).crossesItself) {
-    deductions.push({ reason: 'path crosses itself' });
   }
   const isClosed = Math.min(gapM, endToStartM) <= thresholdM;
   return { closure, gapM, perimeterM, isClosed, isGapWithinDrift, deductions };

@@ -9,6 +9,7 @@ import type { LiveSession } from './liveSession';
 import { listWalkDeductions } from './walkDeductions';
 import { computeWalkFigures, WALK_METHODS } from './walkFigures';
 
+const CROSSING_DEDUCTION: Deduction = { reason: 'path crosses itself' };
 const OFFSET_IGNORED_DEDUCTION: Deduction = {
   reason: 'the edge offset does not fit this shape, so it is not applied',
   maxScore: MAX_LOW_SCORE,
@@ -59,13 +60,12 @@ export function applyLoopEnding(
 
 export function applyFigures(result: WalkResult, points: readonly PathPoint[]): ToolResult {
   const analysis = getPathAnalysis(points, result.walk.closure);
-  const figures = computeWalkFigures(analysis, result.walk);
-  if (figures) return { ...result, ...figures };
-
-  const adjustments = { ...result.walk.adjustments, edgeOffsetM: 0 };
-  return {
-    ...result,
-    ...computeWalkFigures(analysis, { ...result.walk, adjustments }),
-    ...rateConfidence([OFFSET_IGNORED_DEDUCTION], result),
-  };
+  const deductions = analysis.walkedArea?.crossesItself ? [CROSSING_DEDUCTION] : [];
+  let figures = computeWalkFigures(analysis, result.walk);
+  if (!figures) {
+    const adjustments = { ...result.walk.adjustments, edgeOffsetM: 0 };
+    figures = computeWalkFigures(analysis, { ...result.walk, adjustments });
+    deductions.push(OFFSET_IGNORED_DEDUCTION);
+  }
+  return { ...result, ...figures, ...rateConfidence(deductions, result) };
 }

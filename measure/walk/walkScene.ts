@@ -12,17 +12,21 @@ const GROUND_STRIDE = 4;
 const MAX_OVERVIEW_POINTS = 160;
 const MAX_CORNER_COUNT = 30;
 
-/** What Live Walk draws. Its size is bounded, however long the walk is. */
-export interface WalkScene {
-  /** Null while the phone's position relative to the path is unknown. */
-  camera: Camera | null;
-  /** The beginning and the end of the path, which are the parts that the camera comes close to. */
-  groundRuns: Vector3[][];
-  overviewRuns: Vector3[][];
+// What Live Walk draws. Each scene's size is bounded, however long the walk is.
+
+interface Scene {
+  runs: Vector3[][];
   start: Vector3;
   corners: Vector3[];
   /** Set while paused, to lead the user back. */
   pathEnd: Vector3 | null;
+}
+
+export interface GroundScene extends Scene {
+  camera: Camera;
+}
+
+export interface OverviewScene extends Scene {
   walker: PlanPoint;
   headingRad: number;
 }
@@ -48,27 +52,44 @@ function sampleRuns(
   });
 }
 
-/** Requires a started walk. */
-export function getWalkScene(session: LiveSession, phoneHeightM: number): WalkScene {
-  const { points, track } = session;
-  const lastSeq = points.length - 1;
+function createScene(session: LiveSession, runs: Vector3[][]): Scene {
+  const { points, cornerSeqs, state } = session;
+  return {
+    runs,
+    start: { ...getStartPosition(session), y: points[0].y },
+    corners: cornerSeqs.slice(-MAX_CORNER_COUNT).map((seq) => points[seq]),
+    pathEnd: state === 'paused' ? points[points.length - 1] : null,
+  };
+}
+
+/**
+ * The beginning and the end of a started walk, which are the parts that the camera comes close to.
+ * Null while the phone's position relative to the path is unknown.
+ */
+export function getGroundScene(session: LiveSession, phoneHeightM: number): GroundScene | null {
+  const { lastPose, yawRad } = session.track;
+  const position = getNormalPosition(session);
+  if (!position || !lastPose || session.needsRealignment) return null;
+
+  const lastSeq = session.points.length - 1;
   const headEndSeq = Math.min(lastSeq, GROUND_POINT_COUNT);
   const tailStartSeq = Math.max(headEndSeq, lastSeq - GROUND_POINT_COUNT);
-  const position = session.needsRealignment ? null : getNormalPosition(session);
+  const runs = [
+    ...sampleRuns(session, 0, headEndSeq, GROUND_STRIDE),
+    ...sampleRuns(session, tailStartSeq, lastSeq, GROUND_STRIDE),
+  ];
   // Raising the camera by the phone's height draws the recorded points on the ground.
-  const eye = position && { ...position, y: position.y + phoneHeightM };
-  const orientation = track.lastPose?.orientation;
+  const eye = { ...position, y: position.y + phoneHeightM };
+  return { ...createScene(session, runs), camera: createCamera(eye, lastPose.orientation, yawRad) };
+}
+
+/** The whole of a started walk. */
+export function getOverviewScene(session: LiveSession): OverviewScene {
+  const { points, track } = session;
+  const stride = Math.ceil(points.length / MAX_OVERVIEW_POINTS);
   return {
-    camera: eye && orientation ? createCamera(eye, orientation, track.yawRad) : null,
-    groundRuns: [
-      ...sampleRuns(session, 0, headEndSeq, GROUND_STRIDE),
-      ...sampleRuns(session, tailStartSeq, lastSeq, GROUND_STRIDE),
-    ],
-    overviewRuns: sampleRuns(session, 0, lastSeq, Math.ceil(points.length / MAX_OVERVIEW_POINTS)),
-    start: { ...getStartPosition(session), y: points[0].y },
-    corners: session.cornerSeqs.slice(-MAX_CORNER_COUNT).map((seq) => points[seq]),
-    pathEnd: session.state === 'paused' ? points[lastSeq] : null,
+    ...createScene(session, sampleRuns(session, 0, points.length - 1, stride)),
     walker: getWalkerPosition(session),
-    headingRad: orientation ? getCameraHeading(orientation) + track.yawRad : 0,
+    headingRad: track.lastPose ? getCameraHeading(track.lastPose.orientation) + track.yawRad : 0,
   };
 }

@@ -21,6 +21,7 @@ export interface WalkStatus extends Confidence {
   cornerCount: number;
   elapsedS: number;
   distanceToStartM: number;
+  /** Null unless the walk is paused. */
   distanceToPathEndM: number | null;
   canCloseLoop: boolean;
   canUndo: boolean;
@@ -50,7 +51,7 @@ export function getWalkStatus(session: LiveSession): WalkStatus {
     cornerCount: session.cornerSeqs.length,
     elapsedS: Math.floor(session.elapsedMs / 1000),
     distanceToStartM,
-    distanceToPathEndM: getDistanceToPathEnd(session),
+    distanceToPathEndM: session.state === 'paused' ? getDistanceToPathEnd(session) : null,
     canCloseLoop:
       session.mode === 'loop' &&
       session.state === 'walking' &&

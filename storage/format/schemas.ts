@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { MaterialInputs } from '@/types/materials';
 import type { Measurement, WalkDetails } from '@/types/measurement';
@@ -7,47 +7,56 @@ import type { Settings } from '@/types/settings';
 /** Every stored value is a JSON object with this `version`. See docs/formats.md. */
 export const FORMAT_VERSION = 1;
 
-export const versionSchema = z.object({ version: z.int() });
+const integer = v.pipe(v.number(), v.integer());
+const nullableNumber = v.nullable(v.number());
 
-const nullableNumber = z.nullable(z.number());
-const wasteSchema = z.nullable(z.object({ wastePercent: z.number() }));
+export const versionSchema = v.object({ version: integer });
 
-const materialsSchema: z.ZodMiniType<MaterialInputs> = z.object({
-  fence: z.nullable(z.object({ panelWidthM: z.number() })),
-  fill: z.nullable(z.object({ depthM: z.number(), bagVolumeM3: nullableNumber })),
+const wasteSchema = v.nullable(v.object({ wastePercent: v.number() }));
+
+const materialsSchema: v.GenericSchema<MaterialInputs> = v.object({
+  fence: v.nullable(v.object({ panelWidthM: v.number() })),
+  fill: v.nullable(v.object({ depthM: v.number(), bagVolumeM3: nullableNumber })),
   cover: wasteSchema,
   edging: wasteSchema,
 });
 
-const walkSchema: z.ZodMiniType<WalkDetails> = z.object({
-  closure: z.nullable(
-    z.object({
-      firstSeq: z.int(),
-      lastSeq: z.int(),
-      drift: z.object({ x: z.number(), z: z.number() }),
+const walkSchema: v.GenericSchema<WalkDetails> = v.object({
+  closure: v.nullable(
+    v.object({
+      firstSeq: integer,
+      lastSeq: integer,
+      drift: v.object({ x: v.number(), z: v.number() }),
     }),
   ),
-  isGapSpread: z.boolean(),
-  scaleFactor: z.number(),
-  adjustments: z.object({
-    hasStraightSides: z.boolean(),
-    edgeOffsetM: z.number(),
-    sideOffsets: z.array(z.object({ anchorSeq: z.int(), offsetM: z.number() })),
-    gapAnchorSeqs: z.array(z.int()),
-    isScaleApplied: z.boolean(),
+  isGapSpread: v.boolean(),
+  scaleFactor: v.number(),
+  adjustments: v.object({
+    hasStraightSides: v.boolean(),
+    edgeOffsetM: v.number(),
+    sideOffsets: v.array(v.object({ anchorSeq: integer, offsetM: v.number() })),
+    gapAnchorSeqs: v.array(integer),
+    isScaleApplied: v.boolean(),
   }),
-  slope: z.nullable(z.object({ groundLengthM: z.number(), riseM: z.number() })),
+  slope: v.nullable(v.object({ groundLengthM: v.number(), riseM: v.number() })),
   materials: materialsSchema,
 });
 
-export const measurementSchema: z.ZodMiniType<Measurement> = z.object({
-  id: z.string(),
-  kind: z.enum(['line', 'loop', 'structureHeight', 'heightAboveGround', 'jumpHeight', 'climbGain']),
-  name: z.string(),
-  defaultName: z.string(),
-  notes: z.string(),
-  createdAt: z.iso.datetime(),
-  durationS: z.number(),
+export const measurementSchema: v.GenericSchema<Measurement> = v.object({
+  id: v.string(),
+  kind: v.picklist([
+    'line',
+    'loop',
+    'structureHeight',
+    'heightAboveGround',
+    'jumpHeight',
+    'climbGain',
+  ]),
+  name: v.string(),
+  defaultName: v.string(),
+  notes: v.string(),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  durationS: v.number(),
   lengthM: nullableNumber,
   perimeterM: nullableNumber,
   areaM2: nullableNumber,
@@ -57,37 +66,37 @@ export const measurementSchema: z.ZodMiniType<Measurement> = z.object({
   gainUpM: nullableNumber,
   gainDownM: nullableNumber,
   closureGapM: nullableNumber,
-  method: z.string(),
-  confidence: z.int(),
-  confidenceLevel: z.enum(['high', 'medium', 'low']),
-  confidenceReasons: z.array(z.string()),
-  status: z.enum(['draft', 'saved']),
-  notice: z.string(),
-  thumbnail: z.array(z.number()),
-  walk: z.optional(walkSchema),
-  sighting: z.optional(z.object({ distanceM: z.number(), cameraHeightM: z.number() })),
+  method: v.string(),
+  confidence: integer,
+  confidenceLevel: v.picklist(['high', 'medium', 'low']),
+  confidenceReasons: v.array(v.string()),
+  status: v.picklist(['draft', 'saved']),
+  notice: v.string(),
+  thumbnail: v.array(v.number()),
+  walk: v.optional(walkSchema),
+  sighting: v.optional(v.object({ distanceM: v.number(), cameraHeightM: v.number() })),
 });
 
 /** Records are validated one by one, so that a bad record does not hide the rest of its page. */
-export const listPageSchema = z.object({ measurements: z.array(z.unknown()) });
+export const listPageSchema = v.object({ measurements: v.array(v.unknown()) });
 
-export const pathPartSchema = z.object({ pointCount: z.int(), points: z.string() });
+export const pathPartSchema = v.object({ pointCount: integer, points: v.string() });
 
-export const draftSchema = z.object({
+export const draftSchema = v.object({
   measurement: measurementSchema,
-  chunkCount: z.int(),
-  isFinished: z.boolean(),
+  chunkCount: integer,
+  isFinished: v.boolean(),
 });
 
-export const draftChunkSchema = z.object({ firstSeq: z.int(), points: z.string() });
+export const draftChunkSchema = v.object({ firstSeq: integer, points: v.string() });
 
-export const settingsSchema: z.ZodMiniType<Partial<Settings>> = z.partial(
-  z.object({
-    unitSystem: z.enum(['metric', 'imperial']),
-    areaUnit: z.enum(['m2', 'ft2', 'ha', 'acre']),
-    decimals: z.literal([0, 1, 2]),
-    closureThresholdM: z.number().check(z.gte(0.5), z.lte(2)),
-    haptics: z.boolean(),
-    scaleFactor: z.number().check(z.positive()),
+export const settingsSchema: v.GenericSchema<Partial<Settings>> = v.partial(
+  v.object({
+    unitSystem: v.picklist(['metric', 'imperial']),
+    areaUnit: v.picklist(['m2', 'ft2', 'ha', 'acre']),
+    decimals: v.picklist([0, 1, 2]),
+    closureThresholdM: v.pipe(v.number(), v.minValue(0.5), v.maxValue(2)),
+    haptics: v.boolean(),
+    scaleFactor: v.pipe(v.number(), v.gtValue(0)),
   }),
 );

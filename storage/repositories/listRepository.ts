@@ -1,3 +1,5 @@
+import { safeParse } from 'valibot';
+
 import { getNumberedKey, LIST_KEY, listKeyIndices } from '@/storage/format/keys';
 import { listPageSchema, measurementSchema } from '@/storage/format/schemas';
 import type { Persistence } from '@/storage/persistence';
@@ -34,10 +36,13 @@ export function createListRepository(persistence: Persistence): ListRepository {
     const document = await persistence.readDocument(key, listPageSchema);
     const measurements: Measurement[] = [];
     const entries = document.measurements.map((record) => {
-      const { data } = measurementSchema.safeParse(record);
-      if (data) measurements.push(data);
-      else persistence.healthStore.setState({ hasUnreadableData: true });
-      return { id: data?.id ?? null, record: data ?? record };
+      const { success, output } = safeParse(measurementSchema, record);
+      if (!success) {
+        persistence.healthStore.setState({ hasUnreadableData: true });
+        return { id: null, record };
+      }
+      measurements.push(output);
+      return { id: output.id, record: output };
     });
     pages.unshift({ index, entries });
     return measurements;

@@ -3,7 +3,7 @@ import { pauseSession } from '@/measure/track/trackedSession';
 import { finishWalk } from '@/measure/walk/finishWalk';
 import { addWalkPose, getRunningLength } from '@/measure/walk/liveSession';
 import { markCorner, resumeWalk, undoLastStretch } from '@/measure/walk/walkCommands';
-import { getWalkScene } from '@/measure/walk/walkScene';
+import { getGroundScene, getOverviewScene } from '@/measure/walk/walkScene';
 import { createStartedWalk, getFinishedResult, walkThrough } from '@/test/support/walks';
 
 function walkAndPause(mode) {
@@ -123,8 +123,8 @@ describe('a walk past the 3-hour limit', () => {
   beforeAll(() => walkThrough(session, [10_900, 0]));
 
   test('draws a bounded number of points', () => {
-    const { groundRuns, overviewRuns } = getWalkScene(session, 1.3);
-    expect([...groundRuns, ...overviewRuns].flat().length).toBeLessThan(300);
+    const scenes = [getGroundScene(session, 1.3), getOverviewScene(session)];
+    expect(scenes.flatMap(({ runs }) => runs).flat().length).toBeLessThan(300);
   });
 
   test('keeps the first 3 hours as its result', () => {
