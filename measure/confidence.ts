@@ -6,6 +6,7 @@ import type { Confidence, ConfidenceLevel } from '@/types/measurement';
 const HIGH_THRESHOLD = 80;
 const MEDIUM_THRESHOLD = 50;
 export const MAX_LOW_SCORE = MEDIUM_THRESHOLD - 1;
+export const MAX_MEDIUM_SCORE = HIGH_THRESHOLD - 1;
 const DRIFT_THRESHOLD_MS = 10 * 60 * 1000;
 
 /** With neither `points` nor `maxScore`, the reason is only informative. */
@@ -59,7 +60,10 @@ export function listTrackingDeductions(session: TrackedSession): Deduction[] {
   if (session.hasRelocalised) {
     deductions.push({ reason: 'tracking lost its place and relocalised', points: 15 });
   }
-  if (session.hasUnrecoveredLoss) {
+  if (session.hasMissingStretch) {
+    deductions.push({ reason: 'a stretch may be missing where tracking was lost', points: 15 });
+  }
+  if (session.hasUnrecoveredLoss || session.needsRealignment) {
     deductions.push({ reason: 'tracking ended early', maxScore: MAX_LOW_SCORE });
   }
   if (hasReachedTimeLimit(session)) deductions.push({ reason: 'stopped at the 3-hour limit' });

@@ -1,4 +1,5 @@
-import { areaPaths, FillRule, union } from 'clipper2-ts';
+import type { Paths64 } from 'clipper2-ts';
+import { areaPaths, FillRule, intersect, union } from 'clipper2-ts';
 
 import type { PlanPoint } from '@/types/geometry';
 
@@ -14,16 +15,20 @@ export interface EnclosedArea {
   crossesItself: boolean;
 }
 
+function convertToPaths(ring: readonly PlanPoint[]): Paths64 {
+  return [ring.map(({ x, z }) => ({ x: Math.round(x * MM_PER_M), y: Math.round(z * MM_PER_M) }))];
+}
+
+export function measureOverlapArea(a: readonly PlanPoint[], b: readonly PlanPoint[]): number {
+  const overlap = intersect(convertToPaths(a), convertToPaths(b), FillRule.NonZero);
+  return Math.abs(areaPaths(overlap)) / MM_PER_M ** 2;
+}
+
 /** The area that the closed `ring` encloses under the non-zero winding rule. */
 export function measureEnclosedArea(ring: readonly PlanPoint[]): EnclosedArea {
   const extentM = ring.reduce((maxM, point) => Math.max(maxM, getDistance(ring[0], point)), 0);
   const toleranceM = extentM * SIMPLIFY_FRACTION_OF_EXTENT;
-  const paths = [
-    simplifyPolyline(ring, toleranceM).map(({ x, z }) => ({
-      x: Math.round(x * MM_PER_M),
-      y: Math.round(z * MM_PER_M),
-    })),
-  ];
+  const paths = convertToPaths(simplifyPolyline(ring, toleranceM));
   // Only the correction for crossings comes from the simplified ring. It is 0 for a simple loop,
   // whose area therefore stays the exact shoelace sum.
   const unionMm2 = Math.abs(areaPaths(union(paths, FillRule.NonZero)));

@@ -66,6 +66,11 @@ export function getSignedArea(ring: readonly PlanPoint[]): number {
   return areaM2;
 }
 
+/** The width of a long, thin strip with this area and perimeter. */
+export function getMeanWidth(areaM2: number, perimeterM: number): number {
+  return perimeterM > 0 ? (2 * areaM2) / perimeterM : 0;
+}
+
 export function getBounds(points: readonly PlanPoint[]): Bounds {
   const bounds = { minX: Infinity, maxX: -Infinity, minZ: Infinity, maxZ: -Infinity };
   for (const { x, z } of points) {

@@ -17,16 +17,14 @@ export const PEAK_WALKING_SPEED = 2.6;
 const MAX_HORIZONTAL_SPEED = 6.5;
 /** The take-off speed of a 1.3 m jump. */
 const MAX_VERTICAL_SPEED = 5;
-const MAX_SUSTAINED_VERTICAL_SPEED = 3.5;
+const MAX_SUSTAINED_VERTICAL_SPEED = 2.7;
 /** About 4 g at ten poses a second. */
 const MAX_VELOCITY_CHANGE = 4;
 const MAX_CLIMBING_SPEED = 1;
 const ARM_REACH_M = 0.5;
-/** Timestamp jitter would otherwise turn an ordinary step into a high speed. */
-const MIN_STEP_MS = 50;
 
 export function getVelocity(from: TimedPosition, to: TimedPosition): Vector3 {
-  return scaleVector(subtractVectors(to, from), 1000 / Math.max(to.tMs - from.tMs, MIN_STEP_MS));
+  return scaleVector(subtractVectors(to, from), 1000 / (to.tMs - from.tMs));
 }
 
 /** `recentVelocities` are the references for a sudden change; matching any one of them passes. */

@@ -15,7 +15,7 @@ import type { RunawayDetector } from './runaway';
 import { findRunawayOnset, updateRunawayDetector } from './runaway';
 
 /** A longer interval between two positions is lost tracking. */
-export const MAX_POSE_INTERVAL_MS = 1250;
+const MAX_POSE_INTERVAL_MS = 1250;
 const HISTORY_SIZE = 150;
 const SPEED_WINDOW_MS = 950;
 const STRIDE_WINDOW_MS = 250;

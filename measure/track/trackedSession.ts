@@ -1,3 +1,4 @@
+import { getDistance } from '@/measure/geometry/planVectors';
 import type { Pose } from '@/types/arSession';
 
 import type { TimedPosition } from './motionLimits';
@@ -5,7 +6,11 @@ import type { Track, TrackPoint, TrackStep } from './track';
 import { advanceTrack, createTrack, getTrackPosition, realignTrack } from './track';
 
 export const RECOVERY_TIMEOUT_MS = 5000;
-export const MAX_DURATION_MS = 3 * 60 * 60 * 1000;
+/** Faster streams are thinned, because the motion limits assume about ten poses a second. */
+const MIN_POSE_INTERVAL_MS = 45;
+/** A user who moves less than this before resuming has not gone back to the path's end. */
+const MIN_WALK_BACK_M = 0.5;
+const MAX_DURATION_MS = 3 * 60 * 60 * 1000;
 
 export type SessionState =
   'idle' | 'ready' | 'walking' | 'paused' | 'lost' | 'finishing' | 'done' | 'cancelled';
@@ -33,6 +38,10 @@ export interface TrackedSession {
   hasRecoveryTimedOut: boolean;
   /** True when the phone's position has no known relation to the recorded points. */
   needsRealignment: boolean;
+  /** Where tracking came back, if a loss in mid-walk ended without a known position. */
+  recoveryPoint: TrackPoint | null;
+  /** True if recording resumed at `recoveryPoint`, so what was walked while lost is missing. */
+  hasMissingStretch: boolean;
 }
 
 /** What a tool must do with its recorded points after a pose. */
@@ -58,6 +67,8 @@ export function createTrackedSession(): TrackedSession {
     hasUnrecoveredLoss: false,
     hasRecoveryTimedOut: false,
     needsRealignment: false,
+    recoveryPoint: null,
+    hasMissingStretch: false,
   };
 }
 
@@ -75,10 +86,11 @@ export function hasReachedTimeLimit(session: TrackedSession): boolean {
   return session.elapsedMs >= MAX_DURATION_MS;
 }
 
-function isValidPose(pose: Pose, previousPose: Pose | null): boolean {
-  const needsPosition = pose.hasPosition && pose.trackingState !== 'notAvailable';
-  if (needsPosition && !Number.isFinite(pose.x + pose.y + pose.z)) return false;
-  return Number.isFinite(pose.tMs) && (!previousPose || pose.tMs > previousPose.tMs);
+function isUsablePose(session: TrackedSession, pose: Pose): boolean {
+  if (!Number.isFinite(pose.tMs) || pose.tMs <= (session.pose?.tMs ?? -Infinity)) return false;
+  if (!pose.hasPosition || pose.trackingState === 'notAvailable') return true;
+  const intervalMs = pose.tMs - (session.track.lastPose?.tMs ?? -Infinity);
+  return intervalMs >= MIN_POSE_INTERVAL_MS && Number.isFinite(pose.x + pose.y + pose.z);
 }
 
 function isCameraBlind({ hasPosition, reason }: Pose): boolean {
@@ -112,7 +124,10 @@ function recordStep(
     if (enterLostState(session, previousMs, pose.tMs)) return NO_STEP;
     session.hasRelocalised = true;
     session.state = 'paused';
-    if (session.needsRealignment) return NO_STEP;
+    if (session.needsRealignment) {
+      session.recoveryPoint = step.point;
+      return NO_STEP;
+    }
     continueRecording(session, step.point);
     return { type: 'record', point: step.point, isBridged: true };
   }
@@ -125,7 +140,7 @@ function recordStep(
 }
 
 export function advanceSession(session: TrackedSession, pose: Pose): SessionStep {
-  if (!isValidPose(pose, session.pose)) return NO_STEP;
+  if (!isUsablePose(session, pose)) return NO_STEP;
   const previousMs = session.pose?.tMs ?? pose.tMs;
   session.pose = pose;
   const step = advanceTrack(session.track, pose);
@@ -182,15 +197,20 @@ export function resumeSession(
   pathEnd: TimedPosition,
   headingRad?: number,
 ): TrackPoint | null {
-  if (canResumeSession(session) && session.needsRealignment) {
+  const position = getNormalPosition(session);
+  if (session.state !== 'paused' || !position) return null;
+  if (session.needsRealignment) {
+    const walkedBackM = session.recoveryPoint
+      ? getDistance(session.recoveryPoint, position)
+      : Infinity;
+    if (walkedBackM < MIN_WALK_BACK_M) session.hasMissingStretch = true;
+    session.recoveryPoint = null;
     realignTrack(session.track, pathEnd, headingRad);
     session.needsRealignment = false;
     session.hasRelocalised = true;
   }
-  const point = getNormalPosition(session);
-  if (session.state !== 'paused' || !point) return null;
-  continueRecording(session, point);
-  return point;
+  continueRecording(session, position);
+  return getNormalPosition(session);
 }
 
 export function noteRelocalisation(session: TrackedSession): void {

@@ -9,8 +9,8 @@ import type { TimedPosition } from '@/measure/track/motionLimits';
 import type { PlanPoint } from '@/types/geometry';
 import type { LoopClosure, PathPoint } from '@/types/measurement';
 
-import type { Lap } from './findLap';
-import { findLap } from './findLap';
+import { findLap } from './laps/findLap';
+import type { Lap } from './laps/lap';
 import { selectLap } from './selectLap';
 import { getSmoothedLength } from './smoothing';
 

@@ -5,10 +5,10 @@ import {
   PLAN_ORIGIN,
   subtractPoints,
 } from '@/measure/geometry/planVectors';
-import { getTriangleArea } from '@/measure/geometry/polyline';
+import { getMeanWidth, getTriangleArea } from '@/measure/geometry/polyline';
 import type { PlanPoint } from '@/types/geometry';
 
-import { RETURN_FRACTION } from './findLap';
+import { RETURN_FRACTION } from './laps/returns';
 
 /** A walk out and back along one line encloses a strip narrower than this. */
 const MIN_MEAN_WIDTH_M = 0.2;
@@ -72,7 +72,7 @@ export function hasComeRound(
 ): boolean {
   const lastIndex = points.length - 1;
   if (distanceToStartM > RETURN_FRACTION * progress.maxDistancesM[lastIndex]) return false;
-  if ((2 * progress.maxAreasM2[lastIndex]) / lengthM < MIN_MEAN_WIDTH_M) return false;
+  if (getMeanWidth(progress.maxAreasM2[lastIndex], lengthM) < MIN_MEAN_WIDTH_M) return false;
 
   // The far side of a narrow bed passes the start in the opposite direction.
   const turnRad =

@@ -3,7 +3,7 @@ import type { PlanPoint } from '@/types/geometry';
 import type { PathPoint } from '@/types/measurement';
 
 /** The 5-point moving average reaches this many points to each side. */
-export const SMOOTHING_RADIUS = 2;
+const SMOOTHING_RADIUS = 2;
 
 /** The window shrinks evenly at the ends and at untracked segments, so those points do not move. */
 function getSmoothedPoint(points: readonly PathPoint[], index: number): PlanPoint {

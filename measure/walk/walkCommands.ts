@@ -5,9 +5,9 @@ import type { PathLink } from '@/types/measurement';
 import type { LiveSession } from './liveSession';
 import { samplePosition, truncatePath } from './liveSession';
 
-export const UNDO_LENGTH_M = 2;
+const UNDO_LENGTH_M = 2;
 /** Resuming further than this from the path's end leaves an untracked stretch. */
-export const RESUME_RADIUS_M = 0.5;
+const RESUME_RADIUS_M = 0.5;
 const HEADING_BASELINE_M = 1;
 
 /** Null while the phone's position relative to the path is unknown. */
@@ -24,7 +24,8 @@ function getEndHeading({ points }: LiveSession): number | undefined {
 }
 
 export function needsStretchChoice(session: LiveSession): boolean {
-  return session.mode === 'line' && (getDistanceToPathEnd(session) ?? 0) > RESUME_RADIUS_M;
+  if (session.mode !== 'line' || session.state !== 'paused') return false;
+  return (getDistanceToPathEnd(session) ?? 0) > RESUME_RADIUS_M;
 }
 
 /** A line stays paused until `stretchChoice` is given, if `needsStretchChoice` is true. */

@@ -4,6 +4,7 @@ import { getSum } from '@/measure/statistics';
 import { createThumbnail } from '@/measure/thumbnail';
 import type { Figures, ToolResult, WalkDetails, WalkMode } from '@/types/measurement';
 import type { Outline } from '@/types/outline';
+import { formatCount } from '@/utils/describe/count';
 
 export const WALK_METHODS: Record<WalkMode, string> = {
   line: 'AR walk — line',
@@ -18,7 +19,7 @@ function getMethodLabel(outline: Outline, walk: WalkDetails): string {
   if (walk.isGapSpread) labels.push('closure gap spread as drift');
   if (walk.adjustments.hasStraightSides) labels.push('straight sides fitted');
   if (outline.sides.some((side) => side.offsetM !== 0)) labels.push('edge offset applied');
-  if (gapCount > 0) labels.push(`${gapCount} ${gapCount === 1 ? 'gap' : 'gaps'} left out`);
+  if (gapCount > 0) labels.push(`${formatCount(gapCount, 'gap')} left out`);
   if (walk.adjustments.isScaleApplied) {
     labels.push(`tape correction ×${walk.scaleFactor.toFixed(3)}`);
   }

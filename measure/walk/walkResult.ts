@@ -6,10 +6,9 @@ import { getPathAnalysis } from './analysisCache';
 import type { LoopEnding } from './closeLoop';
 import { CLOSED_ANYWAY_DEDUCTION, spreadGap } from './closeLoop';
 import type { LiveSession } from './liveSession';
-import { listWalkDeductions } from './walkDeductions';
+import { listShapeDeductions, listWalkDeductions } from './walkDeductions';
 import { computeWalkFigures, WALK_METHODS } from './walkFigures';
 
-const CROSSING_DEDUCTION: Deduction = { reason: 'path crosses itself' };
 const OFFSET_IGNORED_DEDUCTION: Deduction = {
   reason: 'the edge offset does not fit this shape, so it is not applied',
   maxScore: MAX_LOW_SCORE,
@@ -60,7 +59,7 @@ export function applyLoopEnding(
 
 export function applyFigures(result: WalkResult, points: readonly PathPoint[]): ToolResult {
   const analysis = getPathAnalysis(points, result.walk.closure);
-  const deductions = analysis.walkedArea?.crossesItself ? [CROSSING_DEDUCTION] : [];
+  const deductions = listShapeDeductions(analysis);
   let figures = computeWalkFigures(analysis, result.walk);
   if (!figures) {
     const adjustments = { ...result.walk.adjustments, edgeOffsetM: 0 };

@@ -54,6 +54,20 @@ describe('pause', () => {
     expect(getFinishedResult(session).areaM2).toBeCloseTo(20, 1);
   });
 
+  test('a loop that is largely bridged is rated Medium at best', () => {
+    const session = walkAndPause('loop');
+    walkThrough(session, [5, 4], [0, 4]);
+    resumeWalk(session);
+    walkThrough(session, [0, 0]);
+    expect(getFinishedResult(session).confidence).toBe(79);
+  });
+
+  test('finishing after a world restart, without resuming, is rated Low', () => {
+    const session = walkAndPause('line');
+    addWalkPose(session, createPose(60_000, { x: 0, y: 0, z: 0 }, { worldId: 1 }));
+    expect(getFinishedResult(session).confidenceReasons).toEqual(['tracking ended early']);
+  });
+
   test('resuming requires normal tracking', () => {
     const session = walkAndPause('line');
     addWalkPose(session, createPose(5100, { x: 5, y: 0, z: 0 }, { trackingState: 'limited' }));

@@ -1,4 +1,4 @@
-import { createCircleRoute, createRectangleRoute } from '@/dev/simulation/routes';
+import { createArcRoute, createCircleRoute, createRectangleRoute } from '@/dev/simulation/routes';
 import { addPoseJump, simulateWalk } from '@/dev/simulation/walker';
 import { finishWalk } from '@/measure/walk/finishWalk';
 import { addWalkPose } from '@/measure/walk/liveSession';
@@ -64,6 +64,10 @@ describe('figures', () => {
     expect(loop.confidenceReasons).toEqual(['path crosses itself']);
   });
 
+  test('a walk out and back is rated Low', () => {
+    expect(measurePoses('loop', tracePath([0, 0], [6, 0], [0, 0])).confidenceLevel).toBe('low');
+  });
+
   test('a sliver under 1% of the area raises no reason', () => {
     const poses = tracePath([0, 0], [10.6, 0], [10.6, -0.6], [10, -0.6], [10, 8], [0, 8], [0, 0]);
     expect(measurePoses('loop', poses).confidenceReasons).toEqual([]);
@@ -96,6 +100,53 @@ describe('walking past the start', () => {
     const loop = measureLaps(lapCount);
     expect(Math.abs(loop.perimeterM - measureLaps(1).perimeterM)).toBeLessThan(0.35);
     expect(loop.confidenceReasons).toContain(LAPS_REASON);
+  });
+
+  test.each([
+    ['one lap, 1.5 m straight on and back', [...CORNERS, [0, -1.5], [0, 0]]],
+    ['two laps and 1.5 m straight on', [...CORNERS, ...CORNERS, [0, -1.5]]],
+    ['two laps, 1 m along and back', [...CORNERS, ...CORNERS, [0, 0], [1, 0], [0, 0]]],
+    ['a lead-in and two laps', [[-6, 0], ...CORNERS, ...CORNERS, [0, 0]]],
+  ])('%s give one lap', (_, coordinates) => {
+    const { perimeterM } = measurePoses('loop', tracePath(...coordinates));
+    expect(Math.abs(perimeterM - RECTANGLE.perimeterM)).toBeLessThan(0.15);
+  });
+
+  test('a second lap with a detour is not added to the first', () => {
+    const poses = tracePath(
+      ...CORNERS,
+      [0, 0],
+      [5, 0],
+      [5, 1],
+      [8, 1],
+      [8, 3],
+      [5, 3],
+      [5, 4],
+      [0, 4],
+      [0, 0],
+    );
+    expect(measurePoses('loop', poses)).toMatchObject({
+      areaM2: expect.closeTo(26, 1),
+      confidenceReasons: [LAPS_REASON],
+    });
+  });
+
+  test('an overshoot is trimmed when drift is over the threshold', () => {
+    const poses = tracePath([0, 0], [20, 0], [20, 10], [0, 10], [0, 1.2], [5, 1.2]);
+    expect(measurePoses('loop', poses).perimeterM).toBeCloseTo(60, 0);
+  });
+
+  test('a small figure of eight keeps both lobes', () => {
+    const lobe = createCircleRoute(0.45);
+    const poses = traceRoute([...lobe, ...lobe.slice(1).map(({ x, z }) => ({ x, z: -z }))], 0.6);
+    expect(measurePoses('loop', poses).perimeterM).toBeCloseTo(4 * Math.PI * 0.45, 0);
+  });
+
+  test("a horseshoe's inner edge is not a second lap", () => {
+    const outerEdge = createArcRoute({ x: 0, z: 0 }, 5, 0.08, 2 * Math.PI - 0.08);
+    const innerEdge = createArcRoute({ x: 0, z: 0 }, 4.2, 2 * Math.PI - 0.08, 0.08);
+    const loop = measurePoses('loop', traceRoute([...outerEdge, ...innerEdge, outerEdge[0]]));
+    expect(loop.areaM2).toBeCloseTo((Math.PI - 0.08) * (5 ** 2 - 4.2 ** 2), 0);
   });
 
   test('of two different laps, the last is used', () => {

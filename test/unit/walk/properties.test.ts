@@ -4,6 +4,7 @@ import { createPose } from '@/dev/simulation/poses';
 import { createRoute } from '@/dev/simulation/routes';
 import { addPoseJump, simulateWalk } from '@/dev/simulation/walker';
 import { rotatePoint } from '@/measure/geometry/planVectors';
+import { getPolylineLength, getSignedArea } from '@/measure/geometry/polyline';
 import { noteRelocalisation, pauseSession } from '@/measure/track/trackedSession';
 import { finishWalk } from '@/measure/walk/finishWalk';
 import { addWalkPose } from '@/measure/walk/liveSession';
@@ -67,6 +68,35 @@ test('moving, turning or mirroring a walk changes no figure', () => {
     },
   );
   fc.assert(property, { seed: SEED, numRuns: 60 });
+});
+
+test('any number of laps of any star-shaped plot, begun anywhere, gives its area', () => {
+  const radiiArbitrary = fc.array(createMetres(5, 20), { minLength: 3, maxLength: 9 });
+  const property = fc.property(
+    radiiArbitrary,
+    fc.nat(99),
+    fc.integer({ min: 100, max: 320 }),
+    (radiiM, startPercent, lapPercent) => {
+      const corners = radiiM.map((x, index) =>
+        rotatePoint({ x, z: 0 }, (2 * Math.PI * index) / radiiM.length),
+      );
+      const poses = simulateWalk([...Array(5).fill(corners).flat(), corners[0]], {
+        seed: lapPercent,
+      });
+      const getIndex = (percent) => Math.round((poses.length * percent) / 500);
+
+      const loop = measurePoses(
+        'loop',
+        poses.slice(getIndex(startPercent), getIndex(startPercent + lapPercent)),
+      );
+
+      expect(Math.abs(loop.areaM2 / getSignedArea(corners) - 1)).toBeLessThan(0.04);
+      expect(
+        Math.abs(loop.perimeterM / getPolylineLength([...corners, corners[0]]) - 1),
+      ).toBeLessThan(0.04);
+    },
+  );
+  fc.assert(property, { seed: SEED, numRuns: 100 });
 });
 
 function addChangedPose(session, elapsedMs, changes) {

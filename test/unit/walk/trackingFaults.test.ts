@@ -55,9 +55,9 @@ test.each([
   expectLine([...POSES.slice(0, 101), ...POSES.slice(100 + gapS * 10)], lengthM, confidence);
 });
 
-test('a gap that nobody could have walked is not counted', () => {
+test('a gap that nobody could have walked is not counted, and costs 15 more', () => {
   const poses = modifyPoses(addPoseJump(POSES, 110, { x: 60, y: 0, z: 0 }), 101, 120, LOST);
-  expect(measurePoses('line', poses).lengthM).toBeCloseTo(18, 2);
+  expectLine(poses, 18, 70);
 });
 
 describe('runaway tracking', () => {
@@ -72,6 +72,7 @@ describe('runaway tracking', () => {
   test.each([
     ['horizontal', (timeS) => ({ x: 30 * timeS })],
     ['vertical', (timeS) => ({ x: timeS, y: -8 * timeS })],
+    ['slow vertical', (timeS) => ({ y: 3 * timeS })],
   ])('a sudden %s runaway freezes the path where it began', (_, getDisplacement) => {
     expect(addRunaway(getDisplacement)).toMatchObject({
       lengthM: expect.closeTo(20, 2),
@@ -83,6 +84,14 @@ describe('runaway tracking', () => {
     const { lengthM } = addRunaway((timeS) => ({ x: timeS + 1.5 * timeS ** 2 }));
     expect(lengthM).toBeGreaterThanOrEqual(20);
     expect(lengthM).toBeLessThan(21.2);
+  });
+
+  test('a runaway is also found at 60 poses a second', () => {
+    const poses = Array.from({ length: 1200 }, (_, index) => {
+      const timeS = index / 60;
+      return createPose(1000 * timeS, { x: timeS + 9 * Math.max(0, timeS - 10), y: 0, z: 0 });
+    });
+    expectLine(poses, 10, 49);
   });
 
   test('running is not a runaway', () => {
