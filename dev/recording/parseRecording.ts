@@ -48,8 +48,20 @@ function parseSample({ lineNumber, cells }: Row, columnNames: string[]): Sample 
   return getCell('hPa') ? { ...pose, pressure: { tMs, hPa: parseNumber('hPa') } } : pose;
 }
 
+/** Times in seconds, or with thousands separators, parse as intervals of under 1 ms. */
+function assertMilliseconds(samples: Sample[], rows: Row[]): void {
+  const suspectRows = rows.slice(1).filter((_, index) => {
+    const intervalMs = samples[index + 1].tMs - samples[index].tMs;
+    return intervalMs > 0 && intervalMs < 1;
+  });
+  if (suspectRows.length <= rows.length / 2) return;
+  const cause = 'tMs must be in milliseconds, without thousands separators';
+  throw createLineError(suspectRows[0].lineNumber, cause);
+}
+
 /** Parses CSV with the columns tMs, x, y, z, trackingState and, optionally, hPa. */
-export function parseRecording(text: string): Sample[] {
+export function parseRecording(fileText: string): Sample[] {
+  const text = fileText.replace(/\r\n?/g, '\n');
   // Blank lines would skew the delimiter guess, but the second pass needs them for line numbers.
   const { delimiter } = parseCsv(text, { preview: 10, skipEmptyLines: 'greedy' }).meta;
   const [header, ...rows] = parseCsv<string[]>(text, { delimiter })
@@ -68,5 +80,7 @@ export function parseRecording(text: string): Sample[] {
     throw createLineError(header.lineNumber, `the header lacks ${missingColumns.join(', ')}`);
   }
   if (rows.length === 0) throw createLineError(header.lineNumber, 'no poses follow the header');
-  return rows.map((row) => parseSample(row, columnNames));
+  const samples = rows.map((row) => parseSample(row, columnNames));
+  assertMilliseconds(samples, rows);
+  return samples;
 }

@@ -6,7 +6,7 @@ import type { QuantityRule } from './quantityRules';
 export type ParsedQuantity = { value: number } | { error: string };
 
 /** A fraction such as "6 1/2", or a decimal, followed by an optional unit. */
-const TERM_PATTERN = /((?:\d+ )?\d+\/\d+|[\d.,]*\d[.,]?) ?([^\d]*)/g;
+const TERM_PATTERN = /((?:\d+ )?\d+\/\d+|[\d.,]*\d[.,]?) ?(.*?)(?=\d| [.,]\d|$)/g;
 const FRACTION_PATTERN = /^(?:(\d+) )?(\d+)\/(\d+)$/;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
@@ -24,6 +24,7 @@ function normaliseText(text: string): string {
     .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC').replace('⁄', '/')}`)
     .replace(/[！-～]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
     .toLowerCase()
+    .replace(/(\d)-(?=\d+\/)/g, '$1 ')
     .replace(/\s+/g, ' ')
     .replace(/(\d) ?([.,/]) ?(?=\d)/g, '$1$2')
     .trim()

@@ -32,6 +32,10 @@ test.each([
   ['5 feet, 6 inches', 66],
   [`5' 6 1/2"`, 66.5],
   ['6½', 78],
+  ['7-1/2', 90],
+  ['91-1/2"', 91.5],
+  [`5' 6-1/2"`, 66.5],
+  ['5 ft .5 in', 60.5],
   ['18 in', 18],
 ])('in imperial, "%s" is %d inches', (text, inches) => {
   expect(parseQuantity(text, PANEL_WIDTH_RULE, IMPERIAL)).toEqual({
