@@ -1,4 +1,10 @@
-import { getDistance, getHeading, interpolatePoints } from '@/measure/geometry/planVectors';
+import {
+  getDistance,
+  getHeading,
+  interpolatePoints,
+  rotatePoint,
+  subtractPoints,
+} from '@/measure/geometry/planVectors';
 import { getPolylineLength } from '@/measure/geometry/polyline';
 import type { PlanPoint } from '@/types/geometry';
 
@@ -90,4 +96,9 @@ export function sampleHeadings(
     fromIndex = toIndex;
   }
   return samples;
+}
+
+/** Unlike the phone, the follower does not swing wide of a corner. */
+export function getFollowerPosition(sample: HeadingSample): PlanPoint {
+  return subtractPoints(sample, rotatePoint({ x: TYPICAL_REACH_M, z: 0 }, sample.headingRad));
 }

@@ -5,7 +5,14 @@ import { fitTurn } from './corners';
 import { MAX_CLOSURE_DRIFT_M } from './follower';
 import { getDistanceToLine } from './lines';
 import type { Section } from './sections';
-import { concatSections, getSectionLength, isSharpTurn, mergeSections } from './sections';
+import {
+  concatSections,
+  getSectionLength,
+  isSharpTurn,
+  listSamplesBetween,
+  mergeSections,
+} from './sections';
+import { refitShortSides } from './shortSides';
 import { isStraight } from './straightness';
 
 /** Wander alone changes the heading by less than this. */
@@ -65,7 +72,7 @@ function removeRoundedCorners(sections: readonly Section[], isClosed: boolean): 
     const after = getSection(sections, index + 1, isClosed);
     if (before?.shape !== 'straight' || after?.shape !== 'straight') return;
     if (section.shape === 'straight' && [before, after].some(isShortEnoughForCorner)) return;
-    const transition = section.transition.concat(section.samples, after.transition);
+    const transition = listSamplesBetween([section], after);
     if (!fitTurn(before, { ...after, transition }).corner) return;
     refined[index] = null;
     refined[(index + 1) % sections.length] = { ...after, transition };
@@ -95,11 +102,14 @@ export function refineSections(
   const merged = mergeSections(sections.map(straightenFlatArc), isClosed, (before, after) =>
     areCollinear(before, after, closureGapM ?? 0),
   );
-  const classified = removeRoundedCorners(merged, isClosed).map((section, index, all): Section => {
-    const before = getSection(all, index - 1, isClosed);
-    const after = getSection(all, index + 1, isClosed);
-    const isCurved = section.shape === 'curved' || isPartOfCurve(section, before, after);
-    return isCurved ? { ...section, shape: 'curved' } : section;
-  });
+  const refitted = refitShortSides(merged, isClosed);
+  const classified = removeRoundedCorners(refitted, isClosed).map(
+    (section, index, all): Section => {
+      const before = getSection(all, index - 1, isClosed);
+      const after = getSection(all, index + 1, isClosed);
+      const isCurved = section.shape === 'curved' || isPartOfCurve(section, before, after);
+      return isCurved ? { ...section, shape: 'curved' } : section;
+    },
+  );
   return mergeSections(classified, isClosed, areOneCurve);
 }

@@ -85,6 +85,13 @@ export function isSharpTurn(before: Section, after: Section): boolean {
   );
 }
 
+/** The transition that leads into `after` if the sections in `between` are left out. */
+export function listSamplesBetween(between: readonly Section[], after: Section): HeadingSample[] {
+  return between
+    .flatMap((section) => section.transition.concat(section.samples))
+    .concat(after.transition);
+}
+
 export function concatSections(before: Section, after: Section): Section {
   const samples = before.samples.concat(after.transition, after.samples);
   return { ...before, samples, exit: after.exit };

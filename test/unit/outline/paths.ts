@@ -1,9 +1,11 @@
-import { requireOutline } from '@/dev/bench/accuracy/methods';
+import { analyseWalk, requireOutline } from '@/dev/bench/accuracy/methods';
+import type { WalkerOptions } from '@/dev/simulation/walker';
+import { simulateWalk } from '@/dev/simulation/walker';
 import { getDistance, interpolatePoints, PLAN_ORIGIN } from '@/measure/geometry/planVectors';
 import type { PathAnalysis } from '@/measure/outline/buildOutline';
 import { analysePath } from '@/measure/outline/buildOutline';
 import type { PlanPoint } from '@/types/geometry';
-import type { Adjustments, PathLink, PathPoint } from '@/types/measurement';
+import type { Adjustments, PathLink, PathPoint, WalkMode } from '@/types/measurement';
 import type { Outline } from '@/types/outline';
 
 const POINT_SPACING_M = 0.09;
@@ -48,6 +50,14 @@ export function analyseLoop(points: PathPoint[]): PathAnalysis {
 
 export function fitOutline(analysis: PathAnalysis, overrides?: Partial<Adjustments>): Outline {
   return requireOutline(analysis, { ...overrides, hasStraightSides: true });
+}
+
+export function fitWalk(
+  route: PlanPoint[],
+  mode: WalkMode,
+  options?: Partial<WalkerOptions>,
+): Outline {
+  return fitOutline(analyseWalk(simulateWalk(route, options), mode));
 }
 
 /** Rounded to 0.1 m. */

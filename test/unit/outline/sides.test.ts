@@ -1,30 +1,24 @@
-import { analyseWalk, requireOutline } from '@/dev/bench/accuracy/methods';
+import { requireOutline } from '@/dev/bench/accuracy/methods';
+import { createStadium } from '@/dev/bench/accuracy/shapes';
 import {
   createArcRoute,
   createCircleRoute,
   createRectangleRoute,
   createRoute,
 } from '@/dev/simulation/routes';
-import type { WalkerOptions } from '@/dev/simulation/walker';
-import { simulateWalk } from '@/dev/simulation/walker';
-import { PLAN_ORIGIN, scalePoint } from '@/measure/geometry/planVectors';
+import { PLAN_ORIGIN } from '@/measure/geometry/planVectors';
 import { getPolylineLength } from '@/measure/geometry/polyline';
-import type { PlanPoint } from '@/types/geometry';
-import type { WalkMode } from '@/types/measurement';
 
 import {
   analyseLine,
   analyseLoop,
   fitOutline,
+  fitWalk,
   linkRoutes,
   listSideLengths,
   listSideShapes,
   tracePath,
 } from './paths';
-
-function fitWalk(route: PlanPoint[], mode: WalkMode, options?: Partial<WalkerOptions>) {
-  return fitOutline(analyseWalk(simulateWalk(route, options), mode));
-}
 
 describe('straight sides', () => {
   test.each([0, 0.8])(
@@ -104,8 +98,7 @@ describe('curves', () => {
   });
 
   test('divides a stadium into two bends and two straights', () => {
-    const bend = createArcRoute({ x: 0, z: 5 }, 3, 0, Math.PI);
-    const route = [...bend, ...bend.map((point) => scalePoint(point, -1)), bend[0]];
+    const { route } = createStadium(3, 10);
     expect(listSideShapes(fitWalk(route, 'loop')).sort()).toEqual([
       'curved',
       'curved',
