@@ -26,7 +26,12 @@ module.exports = {
       testMatch: ['<rootDir>/test/components/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/components/setup.ts'],
-      moduleNameMapper,
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // Metro resolves this entry to its source. The compiled copy's worklets are not recognised.
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
       transformIgnorePatterns,
     },
   ],

@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DialogBackground } from '@/components/ui/DialogBackground';
 import { paperTheme } from '@/constants/theme';
 import type { AppEnvironment } from '@/hooks/app/appContext';
 import { AppContext } from '@/hooks/app/appContext';
@@ -36,7 +37,9 @@ export function createApp(services: Services): ComponentType {
               {/* Outside PaperProvider, whose portal host renders the dialogs and menus. */}
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <PaperProvider theme={paperTheme}>
-                  <AppStack />
+                  <DialogBackground>
+                    <AppStack />
+                  </DialogBackground>
                 </PaperProvider>
               </ErrorBoundary>
             </KeyboardProvider>

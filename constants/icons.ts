@@ -3,7 +3,7 @@ import type { MeasurementKind } from '@/types/measurement';
 
 export const KIND_ICONS: Record<MeasurementKind, IconName> = {
   line: 'vector-line',
-  loop: 'vector-polygon',
+  loop: 'vector-square',
   structureHeight: 'pine-tree',
   heightAboveGround: 'arrow-expand-vertical',
   jumpHeight: 'human-handsup',

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { PromptDialog } from '@/components/ui/PromptDialog';
 import { QuantityField } from '@/components/ui/QuantityField';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -81,6 +82,17 @@ export function PhoneCheckScreen({ route }: ScreenProps<'phoneCheck'>): ReactNod
           ))}
         </Row>
       </Card>
+      {model.isConfirmingExit && (
+        <PromptDialog
+          title="Leave this check?"
+          message="The walks so far won't be kept."
+          onDismiss={model.cancelExit}
+          actions={[
+            { label: 'Stay', variant: 'primary', onPress: model.cancelExit },
+            { label: 'Discard', variant: 'destructive', onPress: model.exitCheck },
+          ]}
+        />
+      )}
     </Screen>
   );
 }

@@ -41,7 +41,7 @@ export const MeasurementCard = memo(function MeasurementCard({
   const navigation = useNavigation<Navigation>();
   const { deleteMeasurement } = useAppEnvironment().measurementStore.getState();
   const { id, name, kind, status } = measurement;
-  const [mainValue, secondValue] = summariseFigures(measurement, formatter);
+  const [mainValue, ...otherValues] = summariseFigures(measurement, formatter);
   const dateText =
     status === 'draft' ? 'Not saved yet' : formatter.formatDate(measurement.createdAt);
   const confidenceText = `confidence ${describeConfidence(measurement)}`;
@@ -57,9 +57,14 @@ export const MeasurementCard = memo(function MeasurementCard({
       <RectButton
         accessible
         accessibilityRole="button"
-        accessibilityLabel={[name, KIND_LABELS[kind], mainValue, confidenceText, dateText].join(
-          ', ',
-        )}
+        accessibilityLabel={[
+          name,
+          KIND_LABELS[kind],
+          mainValue,
+          ...otherValues,
+          confidenceText,
+          dateText,
+        ].join(', ')}
         underlayColor={palette.text}
         onPress={() => navigation.navigate('result', { id })}
       >
@@ -71,7 +76,7 @@ export const MeasurementCard = memo(function MeasurementCard({
             </AppText>
             <View style={styles.line}>
               <AppText variant="title">{mainValue}</AppText>
-              {secondValue !== undefined && <AppText color="muted">{secondValue}</AppText>}
+              {otherValues.length > 0 && <AppText color="muted">{otherValues.join(' · ')}</AppText>}
             </View>
             <View style={styles.line}>
               <ConfidenceBadge rating={measurement} />

@@ -7,12 +7,13 @@ import { palette, paperTheme } from '@/constants/theme';
 import type { ScreenPoint } from '@/types/geometry';
 import { LABEL_FONT_SIZE } from '@/utils/drawing/sideLabels';
 
-const BASELINE_OFFSET = 0.35 * LABEL_FONT_SIZE;
+const BASELINE_OFFSET_EM = 0.35;
 
 interface DrawingLabelProps extends ScreenPoint {
   text: string;
   color: ColorName;
   anchor?: TextAnchor;
+  fontSize?: number;
 }
 
 /** Text in a drawing, centred vertically on `y`. */
@@ -22,14 +23,15 @@ export function DrawingLabel({
   text,
   color,
   anchor = 'middle',
+  fontSize = LABEL_FONT_SIZE,
 }: DrawingLabelProps): ReactNode {
   return (
     <Text
       x={x}
-      y={y + BASELINE_OFFSET}
+      y={y + BASELINE_OFFSET_EM * fontSize}
       fill={palette[color]}
       fontFamily={paperTheme.fonts.default.fontFamily}
-      fontSize={LABEL_FONT_SIZE}
+      fontSize={fontSize}
       fontWeight="600"
       textAnchor={anchor}
     >

@@ -8,8 +8,8 @@ import type { PlanPoint } from '@/types/geometry';
 import { createDotsData, createPathData } from '@/utils/drawing/svgPath';
 import { convertPolylines, convertToScreen } from '@/utils/drawing/viewport';
 
-import { DrawingLabel } from './DrawingLabel';
 import { ScaleBar } from './ScaleBar';
+import { SideCallout } from './SideCallout';
 import { Stroke } from './Stroke';
 
 interface OutlineDrawingProps {
@@ -54,13 +54,12 @@ export function OutlineDrawing({ layout, colors }: OutlineDrawingProps): ReactNo
       <Stroke data={bridgedData} color={colors.line} width={3} isDashed />
       <Stroke data={gapData} color={colors.gap} width={2} isDashed />
       <Stroke data={createDotsData(corners)} color={colors.label} width={7} />
-      {labels.map(({ side, x, y, text }) => (
-        <DrawingLabel
-          key={side.anchorSeq}
-          x={x}
-          y={y}
-          text={text}
-          color={side.isGap ? colors.gap : colors.label}
+      {labels.map((label) => (
+        <SideCallout
+          key={label.side.anchorSeq}
+          label={label}
+          isNumbered={model.sides.length > 1}
+          colors={colors}
         />
       ))}
       <ScaleBar viewport={viewport} color={colors.label} />

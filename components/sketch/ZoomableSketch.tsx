@@ -22,6 +22,8 @@ interface ZoomableSketchProps {
 
 export function ZoomableSketch({ outline, size, onPressSide }: ZoomableSketchProps): ReactNode {
   const { layout, gesture, zoomScale, changeZoom } = useSketchGestures(outline, size, onPressSide);
+  const hasGap = outline.sides.some((side) => side.isGap);
+  const hint = outline.sides.length > 1 ? 'Tap a side to leave it out' : 'Seen from above';
   return (
     <>
       <GestureDetector gesture={gesture}>
@@ -30,8 +32,8 @@ export function ZoomableSketch({ outline, size, onPressSide }: ZoomableSketchPro
         </View>
       </GestureDetector>
       <View style={styles.toolbar}>
-        <AppText variant="caption" color="muted" style={styles.hint}>
-          {outline.sides.length > 1 ? 'Tap a side to leave it out' : 'Seen from above'}
+        <AppText variant="caption" color={hasGap ? 'caution' : 'muted'} style={styles.hint}>
+          {hasGap ? 'Tap a gap to count it again' : hint}
         </AppText>
         <IconButton
           icon="magnify-minus-outline"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { metrics, palette, space } from '@/constants/theme';
+import { useDoubleTapGuard } from '@/hooks/app/useDoubleTapGuard';
 import type { IconName } from '@/types/icon';
 
 import { AppText } from './AppText';
@@ -27,10 +28,12 @@ export function Button({
   isFlexible,
 }: ButtonProps): ReactNode {
   const color = variant === 'destructive' ? 'danger' : 'text';
+  const isGuarded = useDoubleTapGuard(label);
   return (
     <Touchable
       onPress={() => onPress()}
       disabled={isDisabled}
+      isGuarded={isGuarded}
       style={[
         styles.button,
         variant === 'primary' && styles.primary,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { metrics, space } from '@/constants/theme';
@@ -26,6 +26,17 @@ interface IconMenuProps extends Omit<IconButtonProps, 'onPress'> {
 export function IconMenu({ items, ...buttonProps }: IconMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { width } = useWindowDimensions();
+
+  // Paper's own handler closes the menu, but also lets the press leave the app.
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsOpen(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
   const anchor = <IconButton {...buttonProps} onPress={() => setIsOpen(true)} />;
   // Every list card has a menu, so a closed one is only its button.
   if (!isOpen) return anchor;

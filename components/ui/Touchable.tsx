@@ -6,19 +6,27 @@ import { metrics } from '@/constants/theme';
 
 export interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
+  /** Disables the control for a moment, without dimming it. */
+  isGuarded?: boolean;
 }
 
 /** The base of every control: a full-size target that shows its pressed and disabled states. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  disabled,
+  isGuarded,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      disabled={disabled || isGuarded}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
     />
   );

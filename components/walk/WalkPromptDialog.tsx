@@ -10,7 +10,7 @@ import { MIN_LENGTHS_M } from '@/measure/walk/minimums';
 
 export function WalkPromptDialog({ walk, model }: { walk: Walk; model: LiveWalkModel }): ReactNode {
   const { formatLength } = useFormatter();
-  const { prompt, guard, requestFinish, requestResume, dismissPrompt } = model;
+  const { prompt, guard, requestFinish, requestResume, answerStretch, dismissPrompt } = model;
   const { mode } = walk.params;
   if (!prompt || walk.tracking.state === 'cancelled') return null;
 
@@ -21,8 +21,8 @@ export function WalkPromptDialog({ walk, model }: { walk: Walk; model: LiveWalkM
         message="Should the stretch from the end of the path to here count, as a straight line?"
         onDismiss={dismissPrompt}
         actions={[
-          { label: 'Count it', variant: 'primary', onPress: () => requestResume('bridged') },
-          { label: 'Skip it', onPress: () => requestResume('skipped') },
+          { label: 'Count it', variant: 'primary', onPress: () => answerStretch('bridged') },
+          { label: 'Skip it', onPress: () => answerStretch('skipped') },
           { label: 'Stay paused', onPress: dismissPrompt },
         ]}
       />
@@ -31,7 +31,7 @@ export function WalkPromptDialog({ walk, model }: { walk: Walk; model: LiveWalkM
 
   const returnAction: ButtonProps = walk.tracking.hasRecoveryTimedOut
     ? { label: 'Back', onPress: dismissPrompt }
-    : { label: 'Keep walking', variant: 'primary', onPress: () => requestResume() };
+    : { label: 'Keep walking', variant: 'primary', onPress: requestResume };
 
   if (prompt.type === 'tooShort') {
     return (
@@ -55,7 +55,7 @@ export function WalkPromptDialog({ walk, model }: { walk: Walk; model: LiveWalkM
   return (
     <PromptDialog
       title="The loop isn't closed"
-      message={`You are ${formatLength(prompt.gapM)} from the start. Closing anyway joins the ends with a straight side, and lowers confidence from ${prompt.scoreBefore} to ${prompt.scoreAfter}.`}
+      message={`The path ends ${formatLength(prompt.gapM)} from the start. Closing anyway joins the ends with a straight side, and lowers confidence from ${prompt.scoreBefore} to ${prompt.scoreAfter}.`}
       onDismiss={returnAction.onPress}
       actions={actions}
     />

@@ -17,13 +17,15 @@ export function WalkFigure({ store }: { store: WalkStore }): ReactNode {
 export function WalkStats({ store }: { store: WalkStore }): ReactNode {
   const { formatLength } = useFormatter();
   const status = useStaggeredUpdates(store, 'stats', getWalkStatus);
+  // Guidance needs no more than decimetres, and reads 0 on arrival.
+  const formatDistance = (distanceM: number): string => formatLength(Number(distanceM.toFixed(1)));
   const pathEndM = status.distanceToPathEndM;
   return (
     <Row isSpread>
       <Stat label="Time" value={formatDuration(status.elapsedS)} />
-      {pathEndM !== null && <Stat label="To path end" value={formatLength(pathEndM)} />}
+      {pathEndM !== null && <Stat label="To path end" value={formatDistance(pathEndM)} />}
       {pathEndM === null && store.session.mode === 'loop' && (
-        <Stat label="To start" value={formatLength(status.distanceToStartM)} />
+        <Stat label="To start" value={formatDistance(status.distanceToStartM)} />
       )}
       <Stat label="Points" value={String(status.pointCount)} />
     </Row>

@@ -15,7 +15,7 @@ import type { Zoom } from '@/utils/drawing/zoom';
 import { applyZoom, NO_ZOOM } from '@/utils/drawing/zoom';
 
 /** Room for a side's label at the left and right, and for a label and the scale bar below. */
-const MARGIN: Size = { width: 58, height: 47 };
+const MARGIN: Size = { width: 63, height: 51 };
 
 export interface SketchLayout {
   model: SketchModel;

@@ -52,6 +52,8 @@ export function useClimbGain(): ClimbGainModel {
   }, [sensors, store]);
 
   function finishClimb(): void {
+    // Counts what was climbed during a pause, as resuming would.
+    store.updateSession(resumeClimb);
     if (!store.updateSession((session) => endSession(session, 'done'))) return;
     recorder.showResult(getClimbResult(store.session), store.session.points);
   }

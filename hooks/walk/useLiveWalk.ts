@@ -19,7 +19,10 @@ import type { PathLink } from '@/types/measurement';
 
 import type { Walk } from './useWalk';
 
-type WalkPrompt = OpenLoopPrompt | { type: 'tooShort' } | { type: 'stretch' };
+/** A paused user who gets this far from the path has probably not noticed the pause. */
+const LEAVING_PATH_M = 3;
+
+type WalkPrompt = OpenLoopPrompt | { type: 'tooShort' } | { type: 'stretch'; isFinishing: boolean };
 
 /** Holds only what changes rarely. Parts that change with each pose subscribe to the store. */
 export interface LiveWalkModel extends Pick<
@@ -29,7 +32,8 @@ export interface LiveWalkModel extends Pick<
   prompt: WalkPrompt | null;
   guard: DiscardGuard;
   dismissPrompt(): void;
-  requestResume(stretchChoice?: PathLink): void;
+  requestResume(): void;
+  answerStretch(choice: PathLink): void;
   requestFinish(answer?: OpenLoopAnswer): void;
   undoStretch(): void;
   addCorner(): void;
@@ -48,23 +52,33 @@ export function useLiveWalk({ store, tracking, deliverResult }: Walk): LiveWalkM
       cornerCount,
     })),
   );
+  const isLeavingPath = useStore(
+    store,
+    ({ status }) => (status.distanceToPathEndM ?? 0) > LEAVING_PATH_M,
+  );
 
   function requestFinish(answer?: OpenLoopAnswer): void {
+    if (needsStretchChoice(store.session)) return setPrompt({ type: 'stretch', isFinishing: true });
     const outcome = store.updateSession((session) => finishWalk(session, answer));
     if (outcome?.type !== 'finished') return setPrompt(outcome);
     setPrompt(null);
     deliverResult(outcome.result);
   }
 
-  function requestResume(stretchChoice?: PathLink): void {
-    const mustAsk = !stretchChoice && needsStretchChoice(store.session);
-    store.updateSession((session) => resumeWalk(session, stretchChoice));
-    setPrompt(mustAsk ? { type: 'stretch' } : null);
+  function requestResume(): void {
+    store.updateSession(resumeWalk);
+    setPrompt(needsStretchChoice(store.session) ? { type: 'stretch', isFinishing: false } : null);
+  }
+
+  function answerStretch(choice: PathLink): void {
+    store.updateSession((session) => resumeWalk(session, choice));
+    if (prompt?.type === 'stretch' && prompt.isFinishing) requestFinish();
+    else setPrompt(null);
   }
 
   useTrigger(tracking.hasReachedTimeLimit, requestFinish);
   useHapticCue('success', flags.canCloseLoop);
-  useHapticCue('warning', flags.isTooFast);
+  useHapticCue('warning', flags.isTooFast || isLeavingPath);
 
   return {
     ...flags,
@@ -72,6 +86,7 @@ export function useLiveWalk({ store, tracking, deliverResult }: Walk): LiveWalkM
     guard,
     requestFinish,
     requestResume,
+    answerStretch,
     dismissPrompt: () => setPrompt(null),
     undoStretch() {
       store.updateSession(undoLastStretch);

@@ -117,6 +117,17 @@ test('a slope shows the length along the ground and the rise', async ({ app }) =
   expectWithinPercent(await app.readFigure('Rise'), 5, 3);
 });
 
+test('Back from Check my phone asks before dropping its walks', async ({ app }) => {
+  await app.pressButton('Settings');
+  await app.pressButton(/^Check my phone/);
+  await app.walkTape('10');
+
+  await app.pressButton('Back');
+  await app.pressButton('Stay');
+
+  expect(await app.readFigure('Walk 3')).toBe(10);
+});
+
 test.describe('after Check my phone finds a phone that reads 10 m for 10.5', () => {
   test.beforeEach(async ({ app }) => {
     await app.pressButton('Settings');

@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 
 const SEEDS = [1, 2, 3, 4, 5, 6];
 const ACTION_COUNT = 250;
+const TAP_INTERVAL_MS = 450;
 const FAULT_PROBABILITY = 0.15;
 const EXIT_PATTERN =
   '^(Close menu|Discard|Cancel walk|Cancel climb|Close anyway|Stay paused|Back|Cancel)$';
@@ -45,7 +46,7 @@ function causeFault(fraction) {
   faults[Math.floor(fraction * faults.length)]();
 }
 
-/** Runs in the page. Frames are stepped by the test, so that a seed gives the same run each time. */
+/** Runs in the page. The test steps the frames, so that the seed decides how far each walk gets. */
 function emitFrames(frameCount) {
   const { tracker, controlStore } = paceoutDev;
   if (!controlStore.getState().activeResources.includes('camera')) return;
@@ -59,13 +60,14 @@ for (const seed of SEEDS) {
   }) => {
     const random = createRandom(seed);
     const visitedTitles = new Set();
+    await page.clock.install();
     await app.setControls({ speed: 0, platform: seed % 2 === 0 ? 'ARCore' : 'ARKit' });
 
     for (let index = 0; index < ACTION_COUNT; index++) {
       const fraction = random.getUniform(0, 1);
       if (random.getUniform(0, 1) < FAULT_PROBABILITY) await page.evaluate(causeFault, fraction);
       else visitedTitles.add(await page.evaluate(pressControl, { fraction, pattern: '' }));
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await page.clock.runFor(TAP_INTERVAL_MS);
       await page.evaluate(emitFrames, Math.floor(random.getUniform(10, 60)));
     }
 

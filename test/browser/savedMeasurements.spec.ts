@@ -173,6 +173,7 @@ test('double taps on Finish and Save make one measurement', async ({ app }) => {
   await app.walkTo(100);
 
   for (const name of ['Finish', 'Save']) {
+    await expect(app.getButton(name)).toBeEnabled();
     await app.getButton(name).evaluate((button: HTMLElement) => {
       button.click();
       button.click();

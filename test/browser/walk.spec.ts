@@ -35,7 +35,7 @@ test('check 5: closing an open loop anyway costs 20 points and lists the reason'
   app,
 }) => {
   await app.measureWalk('loop', 'Rectangle, ending 3 m short');
-  await expect(app.getText(/You are 3.0 m from the start.*from 90 to 70/)).toBeVisible();
+  await expect(app.getText(/path ends 3.0 m from the start.*from 90 to 70/)).toBeVisible();
   await expect(app.getButton('Keep walking')).toBeVisible();
 
   await app.pressButton('Close anyway');
@@ -149,6 +149,34 @@ test('backgrounding pauses the walk, and Resume waits for normal tracking', asyn
   await app.finishWalk();
 
   expectWithinPercent(await app.readFigure('Length'), 10, 3);
+});
+
+test('Finish asks about a stretch walked while paused', async ({ app }) => {
+  await app.startWalk('line');
+  await app.walkTo(40);
+  await app.pressButton('Pause');
+  await app.setControls({ walksWhilePaused: true });
+
+  await app.finishWalk();
+  await app.pressButton('Count it');
+
+  expectWithinPercent(await app.readFigure('Length'), 10, 3);
+});
+
+test('a double tap on Start does not press the button that replaces it', async ({ app, page }) => {
+  await app.openTool('Measure a line');
+  await app.getButton('Start').click({ trial: true });
+  await app.getButton('Start').hover();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await app.getButton('Finish').waitFor();
+  }
+
+  await expect(app.getButton('Pause')).toBeVisible();
 });
 
 test('a camera failure in mid-walk keeps the path', async ({ app }) => {

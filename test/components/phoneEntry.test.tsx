@@ -44,7 +44,7 @@ function emitFrames(poses) {
 }
 
 async function pressButton(name) {
-  const button = (await screen.findAllByRole('button', { name })).at(-1);
+  const button = (await screen.findAllByRole('button', { name, disabled: false })).at(-1);
   await act(async () => fireEvent.press(button));
 }
 
@@ -61,9 +61,9 @@ test('a line goes from native frames to the share sheet and AsyncStorage', async
   await emitFrames(laterPoses);
   for (const name of ['Finish', 'Share', 'Share as text', 'Back', 'Save']) await pressButton(name);
 
-  expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining('Length: 4.0 m') });
+  expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining('Length: 13.1 ft') });
   expect(JSON.parse(await AsyncStorage.getItem('paceout:measurements')).measurements).toMatchObject(
-    [{ name: 'Line 1' }],
+    [{ name: 'Line 1', lengthM: expect.closeTo(4, 6) }],
   );
   expect(arTracker.stop).toHaveBeenCalledTimes(1);
 });

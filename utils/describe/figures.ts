@@ -4,6 +4,8 @@ import type { Side } from '@/types/outline';
 import { LENGTH_UNITS } from '@/utils/units/conversions';
 import type { Formatter } from '@/utils/units/formatter';
 
+import { formatCount } from './count';
+
 export interface FigureText {
   label: string;
   value: string;
@@ -28,9 +30,13 @@ export function getMainValue(measurement: Measurement): number {
   return lengthM ?? perimeterM ?? heightM ?? gainUpM ?? 0;
 }
 
+function countGaps({ walk }: Measurement): number {
+  return walk?.adjustments.gapAnchorSeqs.length ?? 0;
+}
+
 export function describeMainFigure(measurement: Measurement, formatter: Formatter): MainFigureText {
   const valueM = getMainValue(measurement);
-  const hasGaps = (measurement.walk?.adjustments.gapAnchorSeqs.length ?? 0) > 0;
+  const hasGaps = countGaps(measurement) > 0;
   let alternative = null;
   if (measurement.kind === 'jumpHeight') alternative = formatter.formatShortLength(valueM);
   else if (formatter.unitSystem === 'imperial') alternative = formatter.formatFeetAndInches(valueM);
@@ -41,16 +47,16 @@ export function describeMainFigure(measurement: Measurement, formatter: Formatte
   };
 }
 
-/** For a list card: the main value, then the most useful other one if there is any. */
-export function summariseFigures(
-  measurement: Measurement,
-  formatter: Formatter,
-): [string, string?] {
+/** For a list card: the main value, then whatever qualifies it. */
+export function summariseFigures(measurement: Measurement, formatter: Formatter): string[] {
   const { kind, areaM2 } = measurement;
   const valueM = getMainValue(measurement);
-  const mainValue = formatter.formatLength(valueM);
-  if (kind === 'jumpHeight') return [mainValue, formatter.formatShortLength(valueM)];
-  return areaM2 === null ? [mainValue] : [mainValue, formatter.formatArea(areaM2)];
+  const gapCount = countGaps(measurement);
+  const summary = [formatter.formatLength(valueM)];
+  if (kind === 'jumpHeight') summary.push(formatter.formatShortLength(valueM));
+  if (gapCount > 0) summary.push(`${formatCount(gapCount, 'gap')} left out`);
+  if (areaM2 !== null) summary.push(formatter.formatArea(areaM2));
+  return summary;
 }
 
 export function describeOtherFigures(measurement: Measurement, formatter: Formatter): FigureText[] {

@@ -7,7 +7,8 @@ import { convertToScreen } from './viewport';
 export const LABEL_FONT_SIZE = 13;
 const CHARACTER_WIDTH = 0.58 * LABEL_FONT_SIZE;
 const LABEL_PADDING = 3;
-const LINE_CLEARANCE = 6;
+export const SIDE_NUMBER_RADIUS = 8;
+const LINE_CLEARANCE = SIDE_NUMBER_RADIUS + 1;
 /** A side drawn shorter than this gets its label after zooming in. */
 const MIN_DRAWN_LENGTH = 6;
 const MAX_LABEL_COUNT = 60;
@@ -18,6 +19,9 @@ export type Box = ScreenPoint & Size;
 export interface SideLabel extends Box {
   side: SketchSide;
   text: string;
+  /** The side's midpoint. */
+  anchor: ScreenPoint;
+  hasRoomForNumber: boolean;
 }
 
 export function doBoxesOverlap(a: Box, b: Box): boolean {
@@ -33,6 +37,11 @@ function isBoxVisible({ x, y, width, height }: Box, viewport: Viewport): boolean
   );
 }
 
+function getNumberBox({ midpoint }: SketchSide, viewport: Viewport): Box {
+  const diameter = 2 * SIDE_NUMBER_RADIUS;
+  return { ...convertToScreen(viewport, midpoint), width: diameter, height: diameter };
+}
+
 /** The positions outside and then inside the side's midpoint. */
 function listCandidates(side: SketchSide, text: string, viewport: Viewport): SideLabel[] {
   const anchor = convertToScreen(viewport, side.midpoint);
@@ -43,6 +52,8 @@ function listCandidates(side: SketchSide, text: string, viewport: Viewport): Sid
   return [distance, -distance].map((offset) => ({
     side,
     text,
+    anchor,
+    hasRoomForNumber: side.lengthM * viewport.pointsPerMetre > 3.5 * SIDE_NUMBER_RADIUS,
     width,
     height,
     x: anchor.x + normal.x * offset,
@@ -59,15 +70,16 @@ export function layOutSideLabels(
 ): SideLabel[] {
   const prioritisedSides = sides
     .filter((side) => side.lengthM * viewport.pointsPerMetre >= MIN_DRAWN_LENGTH || side.isGap)
-    .filter((side) =>
-      isBoxVisible({ ...convertToScreen(viewport, side.midpoint), width: 0, height: 0 }, viewport),
-    )
+    .filter((side) => isBoxVisible(getNumberBox(side, viewport), viewport))
     .sort((a, b) => Number(b.isGap) - Number(a.isGap) || b.lengthM - a.lengthM)
     .slice(0, MAX_LABEL_COUNT);
 
   const labels: SideLabel[] = [];
   for (const side of prioritisedSides) {
-    const occupiedBoxes = [...reservedBoxes, ...labels];
+    const otherNumbers = prioritisedSides
+      .filter((other) => other !== side)
+      .map((other) => getNumberBox(other, viewport));
+    const occupiedBoxes = [...reservedBoxes, ...otherNumbers, ...labels];
     const label = listCandidates(side, getText(side), viewport).find(
       (box) =>
         isBoxVisible(box, viewport) && !occupiedBoxes.some((other) => doBoxesOverlap(box, other)),

@@ -21,6 +21,8 @@ const DETAIL_FRACTION_OF_EXTENT = 0.0003;
 const BASELINE_LENGTH_FRACTION = 0.8;
 
 export interface SketchSide extends Side {
+  /** From 1, in walking order. */
+  number: number;
   midpoint: PlanPoint;
   /** The unit normal at `midpoint`. For a loop it points outwards. */
   normal: PlanPoint;
@@ -54,13 +56,13 @@ export function createSketchModel({ isClosed, sides, walkedRuns }: Outline): Ske
   const preparePoints = (points: PlanPoint[]): PlanPoint[] =>
     simplifyPolyline(points, toleranceM).map((point) => rotatePoint(point, turnRad));
 
-  const sketchSides = sides.map((side) => {
+  const sketchSides = sides.map((side, index) => {
     const points = preparePoints(side.points);
     const lengthsM = getCumulativeLengths(points);
     const getPointAt = (fraction: number): PlanPoint =>
       getPointAtLength(points, lengthsM, fraction * lengthsM[lengthsM.length - 1]);
     const normal = rotatePoint(outward, getHeading(getPointAt(0.4), getPointAt(0.6)));
-    return { ...side, points, midpoint: getPointAt(0.5), normal };
+    return { ...side, number: index + 1, points, midpoint: getPointAt(0.5), normal };
   });
   const sketchRuns = walkedRuns.map((run) => ({ ...run, points: preparePoints(run.points) }));
   const bounds = getBounds([...sketchSides, ...sketchRuns].flatMap(({ points }) => points));
