@@ -6,13 +6,13 @@ import type { ButtonProps } from '@/components/ui/Button';
 import { LoadingIndicator } from '@/components/ui/LoadingIndicator';
 import type { Message } from '@/components/ui/MessageScreen';
 import { MessageScreen } from '@/components/ui/MessageScreen';
-import type { GateObstacle } from '@/hooks/ar/useArGate';
+import type { UnmetRequirement } from '@/hooks/ar/useArGate';
 import { useArGate } from '@/hooks/ar/useArGate';
 
 const ACCESS_EXPLANATION =
   'Paceout measures with the camera and motion sensors. They are used only on this device, and no pictures are kept.';
 
-const OBSTACLES: Record<GateObstacle, Message & { actionLabel?: string }> = {
+const REQUIREMENT_MESSAGES: Record<UnmetRequirement, Message & { actionLabel?: string }> = {
   undetermined: {
     icon: 'camera-outline',
     title: 'Allow the camera',
@@ -53,13 +53,13 @@ const OBSTACLES: Record<GateObstacle, Message & { actionLabel?: string }> = {
 /** Shows `children` once AR is available and the camera is permitted. */
 export function GateScreen({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
-  const { status, resolveObstacle } = useArGate();
+  const { status, resolveRequirement } = useArGate();
   if (status === 'granted') return children;
   if (status === 'checking') return <LoadingIndicator />;
 
-  const { actionLabel, ...message } = OBSTACLES[status];
+  const { actionLabel, ...message } = REQUIREMENT_MESSAGES[status];
   const action: ButtonProps = actionLabel
-    ? { label: actionLabel, variant: 'primary', onPress: resolveObstacle }
+    ? { label: actionLabel, variant: 'primary', onPress: resolveRequirement }
     : { label: 'Go back', onPress: navigation.goBack };
   return (
     <MessageScreen {...message} actions={[action]}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ArStage } from '@/components/ar/ArStage';
+import { CameraLayout } from '@/components/ar/CameraLayout';
 import { LiveFigure } from '@/components/ar/LiveFigure';
 import { SessionButtons } from '@/components/ar/SessionButtons';
 import { SessionDialogs } from '@/components/ar/SessionDialogs';
-import { StartStage } from '@/components/ar/StartStage';
+import { StartLayout } from '@/components/ar/StartLayout';
 import { TrackingBanner } from '@/components/ar/TrackingBanner';
 import { HeightProfile } from '@/components/sketch/HeightProfile';
 import { Banner } from '@/components/ui/Banner';
@@ -24,12 +24,12 @@ export function ClimbGainScreen(): ReactNode {
 
   if (!tracking.hasStarted) {
     return (
-      <StartStage tracking={tracking} onStart={beginClimb}>
+      <StartLayout tracking={tracking} onStart={beginClimb}>
         <StepCard
           diagram="climb"
           instruction="Tap Start, then climb. Keep the phone at chest height all the way."
         />
-      </StartStage>
+      </StartLayout>
     );
   }
 
@@ -37,7 +37,7 @@ export function ClimbGainScreen(): ReactNode {
     ? 'Tracking restarted. Go back to where you stopped, and resume.'
     : 'Tracking paused.';
   return (
-    <ArStage
+    <CameraLayout
       readout={
         <>
           <LiveFigure label="Up" valueM={status.gainUpM} rating={status} />
@@ -69,7 +69,7 @@ export function ClimbGainScreen(): ReactNode {
       }
     >
       <SessionDialogs activity="climb" tracking={tracking} guard={guard} onFinish={finishClimb} />
-    </ArStage>
+    </CameraLayout>
   );
 }
 

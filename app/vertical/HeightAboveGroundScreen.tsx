@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ArStage } from '@/components/ar/ArStage';
+import { CameraLayout } from '@/components/ar/CameraLayout';
 import { LiveFigure } from '@/components/ar/LiveFigure';
 import { Button } from '@/components/ui/Button';
 import { StepCard } from '@/components/vertical/StepCard';
@@ -10,7 +10,7 @@ import { useHeightAboveGround } from '@/hooks/vertical/useHeightAboveGround';
 export function HeightAboveGroundScreen(): ReactNode {
   const { status, tracking, refusal, captureHeight } = useHeightAboveGround();
   return (
-    <ArStage
+    <CameraLayout
       readout={<LiveFigure label="Above the floor" valueM={status.heightM} rating={status} />}
       banners={<ToolBanners tracking={tracking} refusal={refusal} />}
       footer={
@@ -33,6 +33,6 @@ export function HeightAboveGroundScreen(): ReactNode {
           instruction="Hold the camera lens level with what you are measuring, and keep still."
         />
       )}
-    </ArStage>
+    </CameraLayout>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ArStage } from '@/components/ar/ArStage';
+import { CameraLayout } from '@/components/ar/CameraLayout';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { Step } from '@/components/vertical/StepCard';
@@ -31,7 +31,7 @@ export function JumpHeightScreen({ route }: ScreenProps<'jumpHeight'>): ReactNod
   );
   const { cue, ...step } = getStep(phase, useSettings().haptics);
   return (
-    <ArStage
+    <CameraLayout
       readout={
         <AppText variant="figure" color={isArmed ? 'mint' : 'text'} isCentered>
           {cue}
@@ -48,6 +48,6 @@ export function JumpHeightScreen({ route }: ScreenProps<'jumpHeight'>): ReactNod
       }
     >
       <StepCard {...step} />
-    </ArStage>
+    </CameraLayout>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ArStage } from '@/components/ar/ArStage';
+import { CameraLayout } from '@/components/ar/CameraLayout';
 import { LiveFigure } from '@/components/ar/LiveFigure';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -26,7 +26,7 @@ export function StructureHeightScreen(): ReactNode {
   const { status, tracking, refusal, captureBase, captureTop, discardBase } = useStructureHeight();
   const hasBase = status.step === 'top';
   return (
-    <ArStage
+    <CameraLayout
       readout={<LiveFigure label="Height so far" valueM={status.heightM} rating={status} />}
       overlay={<Crosshair />}
       footer={
@@ -45,6 +45,6 @@ export function StructureHeightScreen(): ReactNode {
     >
       <ToolBanners tracking={tracking} refusal={refusal} />
       <StepCard {...STEPS[status.shouldStepBack ? 'stepBack' : status.step]} />
-    </ArStage>
+    </CameraLayout>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ArStage } from '@/components/ar/ArStage';
+import { CameraLayout } from '@/components/ar/CameraLayout';
 import { SessionButtons } from '@/components/ar/SessionButtons';
 import { SessionDialogs } from '@/components/ar/SessionDialogs';
 import { ISSUE_BANNERS, TrackingBanner } from '@/components/ar/TrackingBanner';
@@ -41,7 +41,7 @@ export function LiveWalkScreen({ walk }: { walk: Walk }): ReactNode {
   const model = useLiveWalk(walk);
   const guidance = getGuidance(tracking, model);
   return (
-    <ArStage
+    <CameraLayout
       readout={<WalkFigure store={store} />}
       overlay={
         <SizedView style={StyleSheet.absoluteFill}>
@@ -91,6 +91,6 @@ export function LiveWalkScreen({ walk }: { walk: Walk }): ReactNode {
           onFinish={model.requestFinish}
         />
       )}
-    </ArStage>
+    </CameraLayout>
   );
 }

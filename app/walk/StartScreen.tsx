@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { StartStage } from '@/components/ar/StartStage';
+import { StartLayout } from '@/components/ar/StartLayout';
 import { EdgeOffsetFields } from '@/components/measurement/EdgeOffsetFields';
 import { AppText } from '@/components/ui/AppText';
 import type { ChoiceOption } from '@/components/ui/Choice';
@@ -25,12 +25,12 @@ export function StartScreen({ walk }: { walk: Walk }): ReactNode {
   const { setMode, offsetForm, hasInvalidOffset, beginWalk } = useWalkStart(walk);
   const { mode, tapeWalksM } = walk.params;
   return (
-    <StartStage tracking={walk.tracking} hasInvalidInput={hasInvalidOffset} onStart={beginWalk}>
+    <StartLayout tracking={walk.tracking} hasInvalidInput={hasInvalidOffset} onStart={beginWalk}>
       <AppText>{COACHING[tapeWalksM ? 'tape' : mode]}</AppText>
       {!tapeWalksM && (
         <Choice label="Mode" isLabelHidden options={MODES} value={mode} onChange={setMode} />
       )}
       {mode === 'loop' && <EdgeOffsetFields label="Where will the phone be?" form={offsetForm} />}
-    </StartStage>
+    </StartLayout>
   );
 }

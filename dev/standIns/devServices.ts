@@ -18,12 +18,12 @@ export const tracker = createScriptedTracker(({ accelerations = [], pressure }) 
   if (pressure) sensorEvents.emit('barometer', pressure);
 });
 
-function assertStorageHasRoom(): void {
+function assertStorageWritable(): void {
   if (controlStore.getState().isStorageFull) throw new Error('write refused: isStorageFull is set');
 }
 
 async function downloadFile({ fileName, mimeType, content, encoding }: SharedFile): Promise<void> {
-  assertStorageHasRoom();
+  assertStorageWritable();
   const bytes =
     encoding === 'base64' ? Uint8Array.from(atob(content), (byte) => byte.charCodeAt(0)) : content;
   const link = document.createElement('a');
@@ -63,7 +63,7 @@ export const devServices: Services = {
   storage: {
     ...AsyncStorage,
     async setItem(key, value) {
-      assertStorageHasRoom();
+      assertStorageWritable();
       await AsyncStorage.setItem(key, value);
     },
   },

@@ -4,13 +4,13 @@ import { useAppEnvironment } from '@/hooks/app/appContext';
 import type { ArAvailability } from '@/types/arSession';
 import type { PermissionStatus, Services } from '@/types/services';
 
-export type GateObstacle = Exclude<ArAvailability | PermissionStatus, 'available' | 'granted'>;
-type GateStatus = GateObstacle | 'checking' | 'granted';
+export type UnmetRequirement = Exclude<ArAvailability | PermissionStatus, 'available' | 'granted'>;
+type GateStatus = UnmetRequirement | 'checking' | 'granted';
 
 export interface ArGateModel {
   status: GateStatus;
-  /** Takes the step that can remove the current obstacle. */
-  resolveObstacle(): Promise<void>;
+  /** Runs the action for the unmet requirement in `status`. */
+  resolveRequirement(): Promise<void>;
 }
 
 /** Availability comes first, so that a phone without AR is never asked for the camera. */
@@ -39,7 +39,7 @@ export function useArGate(): ArGateModel {
     return () => subscription.remove();
   }, [isOpen, refreshStatus, services]);
 
-  async function resolveObstacle(): Promise<void> {
+  async function resolveRequirement(): Promise<void> {
     const { ar, cameraPermission } = services;
     if (status === 'undetermined') return setStatus(await cameraPermission.request());
     if (status === 'denied') return cameraPermission.openSettings();
@@ -47,5 +47,5 @@ export function useArGate(): ArGateModel {
     return refreshStatus();
   }
 
-  return { status, resolveObstacle };
+  return { status, resolveRequirement };
 }

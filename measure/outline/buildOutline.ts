@@ -40,7 +40,7 @@ function buildShape(
   return { sidePoints: sides.map((side) => side.walkedPoints), areaM2: walkedArea?.areaM2 ?? null };
 }
 
-/** Null when an offset swallows or splits the shape, or is set on a loop that crosses itself. */
+/** Null when an offset collapses or splits the shape, or is set on a loop that crosses itself. */
 export function buildOutline(
   analysis: PathAnalysis,
   adjustments: Adjustments,

@@ -8,7 +8,7 @@ import type { Pose, TrackingReason, TrackingState } from '@/types/arSession';
 import type { FrameReport } from '@/types/arTracker';
 
 /** Limited tracking without a usable image becomes notAvailable after this long. */
-const MAX_BLIND_MS = 1000;
+const UNUSABLE_IMAGE_TIMEOUT_MS = 1000;
 /** ARKit has no reason for darkness. Its neutral light estimate is 1000 lumens. */
 const DARKNESS_LUMENS = 250;
 const MIN_ANCHOR_SHIFT_M = 0.3;
@@ -35,7 +35,7 @@ export interface FrameMapper {
   lastPoseMs: number;
   /** Added to frame timestamps, to keep pose times increasing. */
   clockOffsetMs: number;
-  blindSinceMs: number | null;
+  unusableSinceMs: number | null;
   worldId: number;
   /** What the next normal frame will mean. */
   pendingRecovery: 'relocalised' | 'restarted' | null;
@@ -52,7 +52,7 @@ export function createFrameMapper(): FrameMapper {
     lastTrackedFrame: null,
     lastPoseMs: 0,
     clockOffsetMs: 0,
-    blindSinceMs: null,
+    unusableSinceMs: null,
     worldId: 0,
     pendingRecovery: null,
   };
@@ -74,14 +74,16 @@ function updateTrackingState(
   const isLimited =
     (frame.state === 'limited' || frame.state === 'PAUSED') &&
     (isImagePoor || reason === 'excessiveMotion');
-  const isBlind = isLimited && (isImagePoor || frame.state === 'PAUSED');
-  if (!isBlind) {
-    mapper.blindSinceMs = null;
+  const isImageUnusable = isLimited && (isImagePoor || frame.state === 'PAUSED');
+  if (!isImageUnusable) {
+    mapper.unusableSinceMs = null;
     if (reason === null) return 'normal';
     return isLimited ? 'limited' : 'notAvailable';
   }
-  mapper.blindSinceMs ??= mapper.lastPoseMs;
-  return mapper.lastPoseMs - mapper.blindSinceMs > MAX_BLIND_MS ? 'notAvailable' : 'limited';
+  mapper.unusableSinceMs ??= mapper.lastPoseMs;
+  return mapper.lastPoseMs - mapper.unusableSinceMs > UNUSABLE_IMAGE_TIMEOUT_MS
+    ? 'notAvailable'
+    : 'limited';
 }
 
 function hasAnchorShifted({ anchor }: FrameReport, earlierFrame: FrameReport): boolean {

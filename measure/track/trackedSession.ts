@@ -30,7 +30,7 @@ export interface TrackedSession {
   hasRelocalised: boolean;
   /** The displacement of each pose jump since the start. */
   jumps: TimedPosition[];
-  /** When the camera stopped seeing. This can precede the `lost` state by up to a second. */
+  /** When the image became unusable. This can precede the `lost` state by up to a second. */
   lossStartMs: number | null;
   /** True from a loss until recording continues. */
   hasUnrecoveredLoss: boolean;
@@ -93,7 +93,7 @@ function isUsablePose(session: TrackedSession, pose: Pose): boolean {
   return intervalMs >= MIN_POSE_INTERVAL_MS && Number.isFinite(pose.x + pose.y + pose.z);
 }
 
-function isCameraBlind({ hasPosition, reason }: Pose): boolean {
+function isImageUnusable({ hasPosition, reason }: Pose): boolean {
   return !hasPosition || reason === 'insufficientLight' || reason === 'insufficientFeatures';
 }
 
@@ -134,7 +134,8 @@ function recordStep(
 
   const isLimited = pose.trackingState === 'limited';
   if (isLimited) session.limitedMs += stepMs;
-  session.lossStartMs = isLimited && isCameraBlind(pose) ? (session.lossStartMs ?? pose.tMs) : null;
+  session.lossStartMs =
+    isLimited && isImageUnusable(pose) ? (session.lossStartMs ?? pose.tMs) : null;
   if (step.type === 'noPosition') return NO_STEP;
   return { type: 'record', point: step.point, isBridged: false };
 }

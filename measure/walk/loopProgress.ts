@@ -64,7 +64,7 @@ export function getNearerStart(
 }
 
 /** Requires more than HEADING_SPAN_POINTS points. */
-export function hasComeRound(
+export function hasCompletedLap(
   progress: LoopProgress,
   points: readonly PlanPoint[],
   lengthM: number,

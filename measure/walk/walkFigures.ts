@@ -26,7 +26,7 @@ function getMethodLabel(outline: Outline, walk: WalkDetails): string {
   return labels.join('; ');
 }
 
-/** The fields of a measurement that follow from `walk`. Null if its offset swallows the shape. */
+/** The fields of a measurement that follow from `walk`. Null if its offset collapses the shape. */
 export function computeWalkFigures(analysis: PathAnalysis, walk: WalkDetails): WalkFigures | null {
   const outline = buildOutline(analysis, walk.adjustments, walk.scaleFactor);
   if (!outline) return null;

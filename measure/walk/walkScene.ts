@@ -79,8 +79,11 @@ export function getGroundScene(session: LiveSession, phoneHeightM: number): Grou
     ...sampleRuns(session, tailStartSeq, lastSeq, GROUND_STRIDE),
   ];
   // Raising the camera by the phone's height draws the recorded points on the ground.
-  const eye = { ...position, y: position.y + phoneHeightM };
-  return { ...createScene(session, runs), camera: createCamera(eye, lastPose.orientation, yawRad) };
+  const cameraPosition = { ...position, y: position.y + phoneHeightM };
+  return {
+    ...createScene(session, runs),
+    camera: createCamera(cameraPosition, lastPose.orientation, yawRad),
+  };
 }
 
 /** The whole of a started walk. */

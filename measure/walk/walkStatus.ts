@@ -6,7 +6,7 @@ import type { Confidence } from '@/types/measurement';
 
 import type { LiveSession } from './liveSession';
 import { getRunningLength } from './liveSession';
-import { getNearerStart, hasComeRound } from './loopProgress';
+import { getNearerStart, hasCompletedLap } from './loopProgress';
 import { meetsMinimums } from './minimums';
 import { canUndoStretch, getDistanceToPathEnd } from './walkCommands';
 import { listWalkDeductions } from './walkDeductions';
@@ -57,7 +57,7 @@ export function getWalkStatus(session: LiveSession): WalkStatus {
       session.state === 'walking' &&
       distanceToStartM <= session.closureThresholdM &&
       meetsMinimums('loop', runningLengthM + distanceToStartM, points.length) &&
-      hasComeRound(session.loopProgress, points, runningLengthM, distanceToStartM),
+      hasCompletedLap(session.loopProgress, points, runningLengthM, distanceToStartM),
     canUndo: canUndoStretch(session),
     isTooFast:
       pose !== null && lastTooFastMs !== null && pose.tMs - lastTooFastMs < TOO_FAST_WARNING_MS,

@@ -88,7 +88,7 @@ test('one side takes its own offset, typed in feet and inches', async ({ app }) 
   expectWithinPercent(await app.readFigure('Area'), 504 + 30 * 1.9812, 0.5);
 });
 
-test('an offset that swallows the shape is refused, and the figures stay', async ({ app }) => {
+test('an offset that collapses the shape is refused, and the figures stay', async ({ app }) => {
   await app.measureWalk('loop');
   const expectedAreaM2 = await app.readFigure('Area');
 

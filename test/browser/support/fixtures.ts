@@ -13,8 +13,8 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     // React reports an error that the error boundary caught on the console only.
     page.on('console', (message) => {
-      const isPlanted = message.text().includes('doesCameraViewCrash');
-      if (message.type() === 'error' && !isPlanted) pageErrors.push(message.text());
+      const isInjected = message.text().includes('doesCameraViewCrash');
+      if (message.type() === 'error' && !isInjected) pageErrors.push(message.text());
     });
     const app = new AppDriver(page);
     await app.launchApp();

@@ -2,8 +2,8 @@ import { createOrientation } from '@/dev/simulation/poses';
 import { createCamera, projectPoint, projectPolyline } from '@/measure/geometry/camera';
 
 const LENS = { scaleX: 1, scaleY: 1, offsetX: 0, offsetY: 0, width: 200, height: 200 };
-const EYE = { x: 0, y: 1, z: 0 };
-const CAMERA = createCamera(EYE, { x: 0, y: 0, z: 0, w: 1 });
+const CAMERA_POSITION = { x: 0, y: 1, z: 0 };
+const CAMERA = createCamera(CAMERA_POSITION, { x: 0, y: 0, z: 0, w: 1 });
 
 test('ground ahead and to the right is drawn low and to the right', () => {
   expect(projectPoint(CAMERA, LENS, { x: 1, y: 0, z: -2 })).toEqual({ x: 150, y: 150 });
@@ -32,6 +32,6 @@ test('a line that goes behind the camera and returns is drawn in two parts', () 
 });
 
 test('a realigned camera looks along its heading in the path frame', () => {
-  const camera = createCamera(EYE, createOrientation(0, 0), Math.PI / 2);
+  const camera = createCamera(CAMERA_POSITION, createOrientation(0, 0), Math.PI / 2);
   expect(projectPoint(camera, LENS, { x: 0, y: 1, z: 5 }).x).toBeCloseTo(100, 9);
 });

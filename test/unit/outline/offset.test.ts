@@ -48,11 +48,11 @@ describe.each([false, true])('edge offset with hasStraightSides %s', (hasStraigh
     expect(outline?.lengthM).toBeCloseTo(2 * Math.PI * (3.5 - offsetM), 1);
   });
 
-  test.each([2.1, 3, 20])('returns null when %d m swallows a rectangle', (offsetM) => {
+  test.each([2.1, 3, 20])('returns null when %d m collapses a rectangle', (offsetM) => {
     expect(offsetRoute(RECTANGLE, offsetM)).toBeNull();
   });
 
-  test.each([1, 1.5, 5])('returns null when %d m swallows a circle', (offsetM) => {
+  test.each([1, 1.5, 5])('returns null when %d m collapses a circle', (offsetM) => {
     expect(offsetRoute(createCircleRoute(1), offsetM)).toBeNull();
   });
 

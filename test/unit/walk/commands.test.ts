@@ -123,7 +123,7 @@ test('a second Finish gives no second result', () => {
   expect(finishWalk(session)).toBeNull();
 });
 
-test('an edge offset that swallows the loop is dropped, and the result is rated Low', () => {
+test('an edge offset that collapses the loop is dropped, and the result is rated Low', () => {
   const session = createStartedWalk({ mode: 'loop', edgeOffsetM: 3 });
   walkThrough(session, [5, 0], [5, 4], [0, 4], [0, 0]);
   expect(getFinishedResult(session)).toMatchObject({

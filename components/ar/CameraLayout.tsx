@@ -7,7 +7,7 @@ import { useAppEnvironment } from '@/hooks/app/appContext';
 
 const MIN_CAMERA_HEIGHT = 150;
 
-interface ArStageProps {
+interface CameraLayoutProps {
   /** Above the camera. */
   readout?: ReactNode;
   /** Fills the camera view. */
@@ -21,7 +21,13 @@ interface ArStageProps {
 }
 
 /** The layout of every screen that shows the camera. */
-export function ArStage({ readout, overlay, banners, children, footer }: ArStageProps): ReactNode {
+export function CameraLayout({
+  readout,
+  overlay,
+  banners,
+  children,
+  footer,
+}: CameraLayoutProps): ReactNode {
   const { ArCameraView } = useAppEnvironment();
   return (
     <Screen footer={footer} isCompact>

@@ -4,25 +4,25 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { Tracking } from '@/hooks/ar/useTracking';
 
-import { ArStage } from './ArStage';
+import { CameraLayout } from './CameraLayout';
 import { TrackingBanner } from './TrackingBanner';
 
-interface StartStageProps {
+interface StartLayoutProps {
   tracking: Tracking;
   hasInvalidInput?: boolean;
   onStart(): void;
   children: ReactNode;
 }
 
-export function StartStage({
+export function StartLayout({
   tracking,
   hasInvalidInput,
   onStart,
   children,
-}: StartStageProps): ReactNode {
+}: StartLayoutProps): ReactNode {
   const isDisabled = tracking.state !== 'ready' || hasInvalidInput;
   return (
-    <ArStage
+    <CameraLayout
       banners={
         <TrackingBanner tracking={tracking}>
           <Banner tone="success" message="Ready" />
@@ -39,6 +39,6 @@ export function StartStage({
       }
     >
       {children}
-    </ArStage>
+    </CameraLayout>
   );
 }
