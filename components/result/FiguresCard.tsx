@@ -38,12 +38,7 @@ export function FiguresCard({ measurement }: { measurement: Measurement }): Reac
         )}
       </View>
       {measurement.confidenceLevel === 'low' && (
-        <Banner
-          tone="error"
-          message={
-            measurement.heightM === null ? 'Re-walk recommended' : 'Measuring again is recommended'
-          }
-        />
+        <Banner tone="error" message="Re-walk recommended" />
       )}
       {otherFigures.length > 0 && (
         <View style={styles.figures}>

@@ -58,3 +58,15 @@ test('the error boundary offers a way back, and keeps the walk', async ({ app })
 
   await expect(app.getButton(/^Line 1, Line, 10.0 m.*Not saved yet/)).toBeVisible();
 });
+
+test('a walk ends itself after 3 hours, and keeps its result', async ({ app, page }) => {
+  await app.startWalk('line');
+  await app.walkTo(100);
+
+  await page.evaluate(() => {
+    for (let index = 0; index < 3 * 3600 * 10; index++) paceoutDev.tracker.emitFrame();
+  });
+
+  await expect(app.getText('stopped at the 3-hour limit')).toBeVisible();
+  expect(await app.readFigure('Length')).toBe(10);
+});
