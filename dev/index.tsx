@@ -1,9 +1,9 @@
 import { createApp } from '@/app/createApp';
-import './panel/phoneWindow';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
 import { DevPanel } from './panel/DevPanel';
+import './panel/phoneWindow';
 import { controlStore } from './standIns/controlStore';
 import { devServices, tracker } from './standIns/devServices';
 
