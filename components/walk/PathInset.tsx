@@ -7,6 +7,7 @@ import { metrics, palette } from '@/constants/theme';
 import { useStaggeredUpdates } from '@/hooks/walk/useStaggeredUpdates';
 import type { WalkStore } from '@/hooks/walk/useWalk';
 import { getBounds } from '@/measure/geometry/polyline';
+import type { OverviewScene } from '@/measure/walk/walkScene';
 import { getOverviewScene } from '@/measure/walk/walkScene';
 import type { PlanPoint, Size } from '@/types/geometry';
 import { createDotsData, createPathData } from '@/utils/drawing/svgPath';
@@ -16,8 +17,12 @@ const SIZE: Size = { width: 96, height: 96 };
 const MARGIN: Size = { width: 12, height: 12 };
 const MIN_EXTENT_M = 4;
 
+function readScene({ session }: WalkStore): OverviewScene {
+  return getOverviewScene(session);
+}
+
 export function PathInset({ store }: { store: WalkStore }): ReactNode {
-  const scene = useStaggeredUpdates(store, 'inset', getOverviewScene);
+  const scene = useStaggeredUpdates(store, 'inset', readScene);
   const bounds = getBounds([...scene.runs.flat(), scene.walker, scene.start]);
   const viewport = fitViewport(bounds, SIZE, MARGIN, MIN_EXTENT_M);
   const traceDots = (points: PlanPoint[]): string =>

@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import type { LiveSession } from '@/measure/walk/liveSession';
-
 import type { WalkStore } from './useWalk';
 
 const DISPLAYS = ['figure', 'stats', 'inset'] as const;
@@ -10,16 +8,16 @@ const DISPLAYS = ['figure', 'stats', 'inset'] as const;
 export function useStaggeredUpdates<Value>(
   store: WalkStore,
   display: (typeof DISPLAYS)[number],
-  readSession: (session: LiveSession) => Value,
+  readStore: (store: WalkStore) => Value,
 ): Value {
-  const [value, setValue] = useState(() => readSession(store.session));
+  const [value, setValue] = useState(() => readStore(store));
   useEffect(
     () =>
       store.subscribe(({ revision, tracking }) => {
         const isDue = DISPLAYS[revision % DISPLAYS.length] === display;
-        if (isDue || tracking.state !== 'walking') setValue(readSession(store.session));
+        if (isDue || tracking.state !== 'walking') setValue(readStore(store));
       }),
-    [display, readSession, store],
+    [display, readStore, store],
   );
   return value;
 }

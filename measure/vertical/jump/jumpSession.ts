@@ -1,4 +1,3 @@
-import { listTrackingDeductions, rateConfidence } from '@/measure/confidence';
 import type { PathSession } from '@/measure/track/pathPoint';
 import { createPathPoint } from '@/measure/track/pathPoint';
 import {
@@ -8,7 +7,7 @@ import {
   startSession,
 } from '@/measure/track/trackedSession';
 import type { Pose } from '@/types/arSession';
-import type { Confidence, ToolResult } from '@/types/measurement';
+import type { ToolResult } from '@/types/measurement';
 import type { AccelerationReading } from '@/types/sensors';
 
 import type { Refusal } from '../refusal';
@@ -39,7 +38,7 @@ export interface JumpSession extends PathSession {
   result: ToolResult | null;
 }
 
-export interface JumpStatus extends Confidence {
+export interface JumpStatus {
   phase: JumpPhase;
   /** Why the last attempt gave no result. Arming clears it. */
   refusal: Refusal | null;
@@ -151,13 +150,5 @@ function getPhase({ result, isArmed, attempt }: JumpSession): JumpPhase {
 }
 
 export function getJumpStatus(session: JumpSession): JumpStatus {
-  const { confidence, confidenceLevel, confidenceReasons } =
-    session.result ?? rateConfidence(listTrackingDeductions(session));
-  return {
-    phase: getPhase(session),
-    refusal: session.refusal,
-    confidence,
-    confidenceLevel,
-    confidenceReasons,
-  };
+  return { phase: getPhase(session), refusal: session.refusal };
 }
