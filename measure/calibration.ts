@@ -1,7 +1,7 @@
 import type { PathPoint, ToolResult } from '@/types/measurement';
 
 import { getDistance } from './geometry/planVectors';
-import { getMean } from './statistics';
+import { clampValue, getMean } from './statistics';
 
 export const CALIBRATION_WALK_COUNT = 3;
 /** Below this, the error is no larger than that of starting and stopping on the marks. */
@@ -25,7 +25,7 @@ export interface Calibration {
 function getVerdict(errors: number[], meanError: number, spread: number): Calibration['verdict'] {
   const errorSize = Math.abs(meanError);
   if (errorSize > MAX_PLAUSIBLE_ERROR) return 'implausible';
-  if (spread > Math.min(MAX_SPREAD_LIMIT, Math.max(MIN_SPREAD_LIMIT, errorSize))) {
+  if (spread > clampValue(errorSize, MIN_SPREAD_LIMIT, MAX_SPREAD_LIMIT)) {
     return 'inconsistent';
   }
   const hasOneSign = errors.every((error) => Math.sign(error) === Math.sign(meanError));

@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppEnvironment } from '@/hooks/app/appContext';
-import type { PathAnalysis } from '@/measure/outline/buildOutline';
 import { buildOutline } from '@/measure/outline/buildOutline';
+import type { PathAnalysis } from '@/measure/outline/pathAnalysis';
 import { getPathAnalysis } from '@/measure/walk/analysisCache';
 import { findMeasurement } from '@/storage/measurementStore';
 import type { Measurement, PathPoint, WalkDetails } from '@/types/measurement';

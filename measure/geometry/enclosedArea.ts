@@ -3,6 +3,7 @@ import { areaPaths, FillRule, intersect, union } from 'clipper2-ts';
 
 import type { PlanPoint } from '@/types/geometry';
 
+import { convertToClipperPath } from './clipperPath';
 import { getDistance } from './planVectors';
 import { getSignedArea, simplifyPolyline } from './polyline';
 
@@ -16,7 +17,7 @@ export interface EnclosedArea {
 }
 
 function convertToPaths(ring: readonly PlanPoint[]): Paths64 {
-  return [ring.map(({ x, z }) => ({ x: Math.round(x * MM_PER_M), y: Math.round(z * MM_PER_M) }))];
+  return [convertToClipperPath(ring, MM_PER_M)];
 }
 
 export function measureOverlapArea(a: readonly PlanPoint[], b: readonly PlanPoint[]): number {

@@ -1,3 +1,4 @@
+import { clampValue } from '@/measure/statistics';
 import type { PlanPoint } from '@/types/geometry';
 
 export const PLAN_ORIGIN: PlanPoint = { x: 0, z: 0 };
@@ -55,5 +56,5 @@ export function getDistanceToSegment(point: PlanPoint, start: PlanPoint, end: Pl
   const squaredLength = getDotProduct(segment, segment);
   if (squaredLength === 0) return getDistance(point, start);
   const fraction = getDotProduct(subtractPoints(point, start), segment) / squaredLength;
-  return getDistance(point, interpolatePoints(start, end, Math.min(1, Math.max(0, fraction))));
+  return getDistance(point, interpolatePoints(start, end, clampValue(fraction, 0, 1)));
 }

@@ -1,13 +1,13 @@
 import { measureEnclosedArea } from '@/measure/geometry/enclosedArea';
 import { getDistance } from '@/measure/geometry/planVectors';
 import { getCumulativeLengths } from '@/measure/geometry/polyline';
+import { rotateRing, sliceRing, wrapIndex } from '@/measure/geometry/ring';
 import { selectLap } from '@/measure/walk/selectLap';
 import { smoothPath } from '@/measure/walk/smoothing';
 import type { PlanPoint } from '@/types/geometry';
 import type { LoopClosure, PathPoint } from '@/types/measurement';
 
 import type { AnalysedSide, PathAnalysis } from './pathAnalysis';
-import { rotateRing, sliceRing, wrapIndex } from './ring';
 import { fitSide } from './sidePoints';
 import { findLineSides, findLoopSides } from './sides/markedSides';
 import type { Joint, SideSpan } from './sides/sideSpan';

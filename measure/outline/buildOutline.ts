@@ -12,9 +12,6 @@ import { getSideOffset, isSideGap } from './sideAdjustments';
 import { cleanWalkedSide } from './sidePoints';
 import { measureSlope } from './slope';
 
-export { analysePath } from './analysePath';
-export type { PathAnalysis } from './pathAnalysis';
-
 interface Shape {
   sidePoints: PlanPoint[][];
   areaM2: number | null;

@@ -29,10 +29,6 @@ export function listWalkedRuns(
   const runs: PathRun[] = [];
   let run: PathRun | null = null;
   for (let index = 1; index < points.length; index++) {
-    if (points[index].link === 'skipped') {
-      run = null;
-      continue;
-    }
     const isBridged = isBridgedSegment(points[index - 1], points[index]);
     if (run === null || run.isBridged !== isBridged) {
       run = { points: [path[index - 1]], isBridged };

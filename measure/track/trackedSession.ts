@@ -42,6 +42,8 @@ export interface TrackedSession {
   recoveryPoint: TrackPoint | null;
   /** True if recording resumed at `recoveryPoint`, so what was walked while lost is missing. */
   hasMissingStretch: boolean;
+  /** True once recording has resumed after `needsRealignment`. */
+  wasRealigned: boolean;
 }
 
 /** What a tool must do with its recorded points after a pose. */
@@ -69,11 +71,16 @@ export function createTrackedSession(): TrackedSession {
     needsRealignment: false,
     recoveryPoint: null,
     hasMissingStretch: false,
+    wasRealigned: false,
   };
 }
 
 export function isSessionActive({ state }: Pick<TrackedSession, 'state'>): boolean {
   return state === 'walking' || state === 'paused' || state === 'lost' || state === 'finishing';
+}
+
+function isRecording({ state }: TrackedSession): boolean {
+  return state === 'walking' || state === 'lost';
 }
 
 /** The phone's position in the path frame, or null unless tracking is normal. */
@@ -159,8 +166,7 @@ export function advanceSession(session: TrackedSession, pose: Pose): SessionStep
   if (step.type === 'recovered' && !step.isContinuous) session.needsRealignment = true;
   if (pose.reason === 'interrupted') pauseSession(session);
 
-  const isRecording = session.state === 'walking' || session.state === 'lost';
-  return isRecording ? recordStep(session, step, pose, previousMs) : NO_STEP;
+  return isRecording(session) ? recordStep(session, step, pose, previousMs) : NO_STEP;
 }
 
 function continueRecording(session: TrackedSession, point: TrackPoint): void {
@@ -181,8 +187,7 @@ export function startSession(session: TrackedSession): TrackPoint | null {
 }
 
 export function pauseSession(session: TrackedSession): void {
-  const isRecording = session.state === 'walking' || session.state === 'lost';
-  if (isRecording && !session.hasRecoveryTimedOut) session.state = 'paused';
+  if (isRecording(session) && !session.hasRecoveryTimedOut) session.state = 'paused';
 }
 
 export function canResumeSession(session: TrackedSession): boolean {
@@ -208,6 +213,7 @@ export function resumeSession(
     session.recoveryPoint = null;
     realignTrack(session.track, pathEnd, headingRad);
     session.needsRealignment = false;
+    session.wasRealigned = true;
     session.hasRelocalised = true;
   }
   continueRecording(session, position);

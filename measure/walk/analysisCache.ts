@@ -1,5 +1,5 @@
-import type { PathAnalysis } from '@/measure/outline/buildOutline';
-import { analysePath } from '@/measure/outline/buildOutline';
+import { analysePath } from '@/measure/outline/analysePath';
+import type { PathAnalysis } from '@/measure/outline/pathAnalysis';
 import type { LoopClosure, PathPoint } from '@/types/measurement';
 
 const analyses = new WeakMap<readonly PathPoint[], PathAnalysis>();

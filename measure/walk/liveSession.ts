@@ -46,7 +46,6 @@ export interface LiveSession extends PathSession, WalkOptions {
   pausedStretches: PausedStretch[];
   cornerSeqs: number[];
   lastTooFastMs: number | null;
-  wasRealigned: boolean;
 }
 
 export function createLiveSession(measurementId: string): LiveSession {
@@ -61,7 +60,6 @@ export function createLiveSession(measurementId: string): LiveSession {
     pausedStretches: [],
     cornerSeqs: [],
     lastTooFastMs: null,
-    wasRealigned: false,
   };
 }
 

@@ -33,11 +33,10 @@ export function resumeWalk(session: LiveSession, stretchChoice?: PathLink): void
   if (session.state === 'finishing') session.state = 'paused';
   if (session.state !== 'paused' || (needsStretchChoice(session) && !stretchChoice)) return;
 
-  const { needsRealignment, points } = session;
+  const { points } = session;
   const pathEnd = points[points.length - 1];
   const point = resumeSession(session, pathEnd, getEndHeading(session));
   if (!point) return;
-  if (needsRealignment) session.wasRealigned = true;
 
   if (getDistance(pathEnd, point) <= RESUME_RADIUS_M) return;
   const link = session.mode === 'line' && stretchChoice ? stretchChoice : 'bridged';

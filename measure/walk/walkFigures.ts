@@ -1,5 +1,5 @@
-import type { PathAnalysis } from '@/measure/outline/buildOutline';
 import { buildOutline } from '@/measure/outline/buildOutline';
+import type { PathAnalysis } from '@/measure/outline/pathAnalysis';
 import { getSum } from '@/measure/statistics';
 import { createThumbnail } from '@/measure/thumbnail';
 import type { Figures, ToolResult, WalkDetails, WalkMode } from '@/types/measurement';

@@ -1,8 +1,8 @@
 import { getDistanceToSegment, interpolatePoints } from '@/measure/geometry/planVectors';
+import { getRingItem, rotateRing, sliceRing } from '@/measure/geometry/ring';
+import { findMinIndex } from '@/measure/statistics';
 import type { PlanPoint } from '@/types/geometry';
 
-import { findMinIndex } from '../findMinIndex';
-import { getRingItem, rotateRing, sliceRing } from '../ring';
 import { UNITS_PER_M } from './resolveRing';
 import type { ShiftedVertex } from './shiftEdges';
 

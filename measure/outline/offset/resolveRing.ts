@@ -1,6 +1,7 @@
 import { FillRule, union } from 'clipper2-ts';
 
-import { getPolylineLength, getSignedArea } from '@/measure/geometry/polyline';
+import { convertToClipperPath } from '@/measure/geometry/clipperPath';
+import { getMeanWidth, getPolylineLength, getSignedArea } from '@/measure/geometry/polyline';
 import type { PlanPoint } from '@/types/geometry';
 
 export const UNITS_PER_M = 10_000;
@@ -8,8 +9,8 @@ export const UNITS_PER_M = 10_000;
 const MIN_WIDTH_M = 0.03;
 
 function isSliver(ring: readonly PlanPoint[]): boolean {
-  const halfPerimeterM = getPolylineLength(ring.concat(ring[0])) / 2;
-  return Math.abs(getSignedArea(ring)) < MIN_WIDTH_M * halfPerimeterM;
+  const perimeterM = getPolylineLength(ring.concat(ring[0]));
+  return getMeanWidth(Math.abs(getSignedArea(ring)), perimeterM) < MIN_WIDTH_M;
 }
 
 /**
@@ -20,10 +21,7 @@ export function resolveRing(
   rawRing: readonly PlanPoint[],
   isClockwise: boolean,
 ): PlanPoint[] | null {
-  const path = rawRing.map(({ x, z }) => ({
-    x: Math.round(x * UNITS_PER_M),
-    y: Math.round(z * UNITS_PER_M),
-  }));
+  const path = convertToClipperPath(rawRing, UNITS_PER_M);
   const rings = union([path], isClockwise ? FillRule.Positive : FillRule.Negative)
     .map((ring) => ring.map(({ x, y }) => ({ x: x / UNITS_PER_M, z: y / UNITS_PER_M })))
     .filter((ring) => !isSliver(ring));

@@ -1,6 +1,6 @@
+import { getRingItem } from '@/measure/geometry/ring';
 import type { PlanPoint } from '@/types/geometry';
 
-import { getRingItem } from '../ring';
 import type { Edge } from './edges';
 import { findMitre, listEdges, selectFurtherShifted, sliceEdge } from './edges';
 import { projectOntoLine } from '../sides/lines';

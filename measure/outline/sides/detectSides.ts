@@ -1,9 +1,9 @@
 import { getDistance } from '@/measure/geometry/planVectors';
 import { getPolylineLength } from '@/measure/geometry/polyline';
+import { getRingItem, rotateRing } from '@/measure/geometry/ring';
+import { findMinIndex } from '@/measure/statistics';
 import type { PlanPoint } from '@/types/geometry';
 
-import { findMinIndex } from '../findMinIndex';
-import { getRingItem, rotateRing } from '../ring';
 import { fitTurn } from './corners';
 import { isWithinReach, sampleHeadings } from './follower';
 import { joinPathEnd, joinSections } from './joints';

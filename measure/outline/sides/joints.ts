@@ -5,10 +5,10 @@ import {
   scalePoint,
   subtractPoints,
 } from '@/measure/geometry/planVectors';
+import { sliceRing, wrapIndex } from '@/measure/geometry/ring';
+import { findMinIndex } from '@/measure/statistics';
 import type { PlanPoint } from '@/types/geometry';
 
-import { findMinIndex } from '../findMinIndex';
-import { sliceRing, wrapIndex } from '../ring';
 import type { Turn } from './corners';
 import { fitTurn } from './corners';
 import type { HeadingSample } from './follower';

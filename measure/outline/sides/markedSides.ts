@@ -1,8 +1,8 @@
 import { getDistance, getDistanceToSegment } from '@/measure/geometry/planVectors';
 import { getPolylineLength } from '@/measure/geometry/polyline';
+import { sliceRing } from '@/measure/geometry/ring';
 import type { PlanPoint } from '@/types/geometry';
 
-import { sliceRing } from '../ring';
 import { detectClosedSides, detectOpenSides } from './detectSides';
 import type { Joint, SideSpan } from './sideSpan';
 import { snapMarks } from './snapMarks';

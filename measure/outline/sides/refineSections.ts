@@ -1,6 +1,6 @@
 import { rotatePoint, wrapAngle } from '@/measure/geometry/planVectors';
+import { getRingItem } from '@/measure/geometry/ring';
 
-import { getRingItem } from '../ring';
 import { fitTurn } from './corners';
 import { MAX_CLOSURE_DRIFT_M } from './follower';
 import { getDistanceToLine } from './lines';

@@ -1,8 +1,8 @@
 import { getDistance, wrapAngle } from '@/measure/geometry/planVectors';
+import { rotateRing } from '@/measure/geometry/ring';
+import { findMinIndex } from '@/measure/statistics';
 import type { Side } from '@/types/outline';
 
-import { findMinIndex } from '../findMinIndex';
-import { rotateRing } from '../ring';
 import type { HeadingSample } from './follower';
 import { SAMPLE_SPACING_M } from './follower';
 import type { Line } from './lines';

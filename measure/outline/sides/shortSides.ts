@@ -1,4 +1,5 @@
-import { rotateRing } from '../ring';
+import { rotateRing } from '@/measure/geometry/ring';
+
 import { fitTurn } from './corners';
 import type { Section } from './sections';
 import { getSectionLength, listSamplesBetween } from './sections';

@@ -39,7 +39,7 @@ function getClimbFigures(session: ClimbSession): ClimbFigures {
   if (session.bridgedM > MAX_UNREPORTED_BRIDGE_M) {
     deductions.push({ reason: 'the height changed during a break in tracking', points: 10 });
   }
-  if (session.hasSkippedGap && !session.hasMissingStretch) {
+  if (session.wasRealigned && !session.hasMissingStretch) {
     deductions.push({
       reason: 'tracking restarted, so part of the climb may be missing',
       points: 20,

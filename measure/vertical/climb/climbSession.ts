@@ -45,8 +45,6 @@ export interface ClimbSession extends PathSession {
   barometer: Barometer;
   /** The sum of the height changes across losses and pauses. */
   bridgedM: number;
-  /** True once recording has resumed at an unknown height. */
-  hasSkippedGap: boolean;
 }
 
 export function createClimbSession(measurementId: string): ClimbSession {
@@ -60,7 +58,6 @@ export function createClimbSession(measurementId: string): ClimbSession {
     profile: [],
     barometer: createBarometer(),
     bridgedM: 0,
-    hasSkippedGap: false,
   };
 }
 
@@ -142,11 +139,9 @@ export function addClimbPressure(session: ClimbSession, reading: PressureReading
  * pause counts if the tracker kept its world. Otherwise the climb continues from its last height.
  */
 export function resumeClimb(session: ClimbSession): boolean {
-  const { needsRealignment } = session;
   const lastSample = session.samples.at(-1);
   const point = lastSample && resumeSession(session, lastSample.trackPoint);
   if (!point) return false;
-  session.hasSkippedGap ||= needsRealignment;
   recordPosition(session, point, true);
   return true;
 }

@@ -1,6 +1,7 @@
 import { getDistance, getDistanceToSegment, getHeading } from '@/measure/geometry/planVectors';
 import { getMeanWidth, getPolylineLength } from '@/measure/geometry/polyline';
-import { findMinIndex } from '@/measure/outline/findMinIndex';
+import { getRingItem } from '@/measure/geometry/ring';
+import { findMinIndex } from '@/measure/statistics';
 import type { PlanPoint } from '@/types/geometry';
 
 import type { Circuit, Lap } from './lap';
@@ -21,16 +22,15 @@ const MIN_EXTRA_LAP_FRACTION = 0.25;
 
 /** True if `tail` stays within `toleranceM` of `lap`, and mostly runs in its direction. */
 function isRetracing(tail: Circuit, { ring }: Circuit, toleranceM: number): boolean {
-  const getSegmentEnd = (index: number): PlanPoint => ring[(index + 1) % ring.length];
   let progressM = 0;
   for (let tailIndex = 1; tailIndex < tail.ring.length; tailIndex++) {
     const [from, to] = [tail.ring[tailIndex - 1], tail.ring[tailIndex]];
     const distancesM = ring.map((start, index) =>
-      getDistanceToSegment(to, start, getSegmentEnd(index)),
+      getDistanceToSegment(to, start, getRingItem(ring, index + 1)),
     );
     const nearestIndex = findMinIndex(distancesM);
     if (distancesM[nearestIndex] > toleranceM) return false;
-    const lapHeadingRad = getHeading(ring[nearestIndex], getSegmentEnd(nearestIndex));
+    const lapHeadingRad = getHeading(ring[nearestIndex], getRingItem(ring, nearestIndex + 1));
     progressM += getDistance(from, to) * Math.cos(getHeading(from, to) - lapHeadingRad);
   }
   return progressM >= MIN_PROGRESS_FRACTION * getPolylineLength(tail.ring);
